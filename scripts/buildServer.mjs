@@ -1,0 +1,31 @@
+import { chmodSync, rmSync } from 'node:fs';
+import { join } from 'node:path';
+import { filesIn, ROOT, whenChanged } from './run.mjs';
+
+export const buildServer = () =>
+  whenChanged(
+    'dist/.server-built',
+    ['server', 'utils', 'package.json', 'scripts/buildServer.mjs'],
+    async () => {
+      const dist = join(ROOT, 'dist');
+      for (const file of filesIn(dist))
+        if (file.endsWith('.mjs') && !file.startsWith(join(dist, 'web'))) rmSync(file);
+      const { build } = await import('esbuild');
+      // Split, so that a command loads only what it uses.
+      await build({
+        absWorkingDir: ROOT,
+        entryPoints: ['server/cli.ts'],
+        outdir: dist,
+        outExtension: { '.js': '.mjs' },
+        bundle: true,
+        splitting: true,
+        packages: 'external',
+        platform: 'node',
+        format: 'esm',
+        target: 'node20',
+        banner: { js: '#!/usr/bin/env node' },
+        logLevel: 'warning',
+      });
+      chmodSync(join(dist, 'cli.mjs'), 0o755);
+    },
+  );

@@ -1,0 +1,61 @@
+import { cpSync, readFileSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { promisify } from 'node:util';
+import { brotliCompress, constants, gzipSync } from 'node:zlib';
+import { filesIn, ROOT, run, whenChanged } from './run.mjs';
+
+const WEB = join(ROOT, 'dist', 'web');
+const SOURCES = ['index.ts', 'App.tsx', 'components', 'hooks', 'lib', 'utils', 'public', 'assets'];
+const CONFIGURATION = [
+  'app.config.ts',
+  'babel.config.js',
+  'metro.config.js',
+  'package-lock.json',
+  'scripts/buildWeb.mjs',
+];
+
+function copyFonts() {
+  for (const subset of ['latin', 'latin-ext']) {
+    const name = `inter-${subset}-wght-normal.woff2`;
+    cpSync(join(ROOT, 'node_modules/@fontsource-variable/inter/files', name), join(WEB, 'fonts', name));
+  }
+}
+
+async function writeServiceWorker() {
+  const { generateSW } = await import('workbox-build');
+  const { warnings } = await generateSW({
+    swDest: join(WEB, 'service-worker.js'),
+    globDirectory: WEB,
+    // Everything, the lazily loaded parts too: any of them may first be needed offline.
+    globPatterns: ['**/*'],
+    globIgnores: ['metadata.json'],
+    maximumFileSizeToCacheInBytes: 16 * 1024 * 1024,
+    navigateFallback: '/index.html',
+    navigateFallbackDenylist: [/^\/api\//],
+    clientsClaim: true,
+    inlineWorkboxRuntime: true,
+    sourcemap: false,
+  });
+  if (warnings.length > 0) throw new Error(warnings.join('\n'));
+}
+
+async function compress(file) {
+  const bytes = readFileSync(file);
+  writeFileSync(`${file}.gz`, gzipSync(bytes, { level: 9 }));
+  writeFileSync(
+    `${file}.br`,
+    await promisify(brotliCompress)(bytes, { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } }),
+  );
+}
+
+export const buildWeb = () =>
+  whenChanged('dist/.web-built', [...SOURCES, ...CONFIGURATION], async () => {
+    run('expo', ['export', '--platform', 'web', '--output-dir', 'dist/web']);
+    copyFonts();
+    await writeServiceWorker();
+    await Promise.all(
+      filesIn(WEB)
+        .filter((file) => /\.(m?js|css|html)$/.test(file))
+        .map(compress),
+    );
+  });
