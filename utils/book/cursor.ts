@@ -1,0 +1,30 @@
+import { LEVELS, SECTIONS, type Membership } from '../model/people';
+
+/** A place in an event's history, as one member saw it. */
+export interface Position {
+  /** A restore starts a new epoch, which no older cursor belongs to. */
+  epoch: string;
+  revision: number;
+  /** Whose book it was and with which permissions. Changes apply only within one view. */
+  view: string;
+}
+
+export function viewOf(member: Membership): string {
+  const levels = SECTIONS.map((section) => LEVELS.indexOf(member.perms[section])).join('');
+  const flags = [member.canChat, member.onMap, member.ownTasksOnly].map(Number).join('');
+  return `${member.id.slice(0, 8)}${member.role[0]}${levels}${flags}`;
+}
+
+export const formatCursor = ({ epoch, revision, view }: Position): string => `${epoch}.${revision}.${view}`;
+
+export function parseCursor(cursor: string | null | undefined): Position | null {
+  const [, epoch, revision, view] = /^(\w+)\.(\d{1,15})\.(\w+)$/.exec(cursor ?? '') ?? [];
+  return epoch && view ? { epoch, revision: Number(revision), view } : null;
+}
+
+/** Whether a book at `cursor` is at least as new as one at `other`. */
+export function hasReached(cursor: string | null | undefined, other: string | null | undefined): boolean {
+  const mine = parseCursor(cursor);
+  const theirs = parseCursor(other);
+  return mine !== null && mine.epoch === theirs?.epoch && mine.revision >= theirs.revision;
+}

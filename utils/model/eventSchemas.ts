@@ -1,0 +1,58 @@
+import { object } from 'yup';
+import { choice, email, flag, id, instant, list, text, timeZone } from './fields';
+import { LIMITS } from './limits';
+import { GUEST_ROLES, LEVELS } from './people';
+
+export const updatedAt = () => instant('updatedAt').required('updatedAt is required');
+
+const role = () => choice('Role', GUEST_ROLES);
+
+export const eventSchema = object({
+  id: id('id'),
+  name: text('Name', 80),
+  startAt: instant('Start').required('Start is required'),
+  endAt: instant('End').required('End is required'),
+  timeZone: timeZone(),
+  color: text('Colour', 7).matches(/^#[0-9a-f]{6}$/i, 'Colour must be written as #rrggbb'),
+});
+
+export const eventChangeSchema = eventSchema
+  .omit(['id'])
+  .partial()
+  .shape({ updatedAt: updatedAt(), moveTimeline: flag('moveTimeline') });
+
+export const eventDeletionSchema = eventSchema.pick(['name']);
+
+export const joinSchema = object({
+  code: text('Code', 200).optional(),
+  invitation: text('Invitation', 200).optional(),
+});
+
+export const inviteCodeSchema = object({ role: role() });
+
+export const invitationsSchema = object({
+  emails: list('E-mail addresses', email('Each e-mail').required(), LIMITS.invitationsAtOnce)
+    .min(1, 'Give at least one e-mail address')
+    .required('Give at least one e-mail address'),
+  role: role().required('Role is required'),
+});
+
+export const transferSchema = object({ memberId: id('Member').required('Member is required') });
+
+export const memberChangeSchema = object({
+  updatedAt: updatedAt(),
+  role: role(),
+  perms: object({
+    contacts: choice('Contacts', LEVELS),
+    venues: choice('Venues', LEVELS),
+    documents: choice('Documents', LEVELS),
+    timeline: choice('Timeline', LEVELS),
+    tasks: choice('Tasks', LEVELS),
+  })
+    .label('perms')
+    .typeError('perms must be an object')
+    .optional(),
+  canChat: flag('canChat'),
+  onMap: flag('onMap'),
+  ownTasksOnly: flag('ownTasksOnly'),
+});

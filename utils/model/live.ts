@@ -1,0 +1,29 @@
+import type { BookUpdate } from './book';
+
+/** What the live socket sends, by `type`. A feature adds its own frames by augmenting this interface. */
+export interface Frames {
+  book: { eventId: string; from: string | null } & BookUpdate;
+  /** With `signedOut` it is the sign-in that ended, not the membership. */
+  gone: { eventId: string; signedOut?: boolean };
+  pong: object;
+  error: { code: string; message: string };
+}
+
+export type Frame<Type extends keyof Frames = keyof Frames> = { [T in Type]: { type: T } & Frames[T] }[Type];
+
+/** The close code that tells a device that its sign-in has ended. */
+export const SIGNED_OUT_CLOSE_CODE = 4401;
+
+/** On every API reply, so that a captive portal's page is never taken for one. */
+export const API_HEADER = 'x-production-book';
+
+/** On the reply to a write: the cursor from which a book includes that write. */
+export const CURSOR_HEADER = 'x-book-cursor';
+
+/** What the app must know about the server that it talks to. */
+export interface ServerInfo {
+  publicUrl: string;
+  sendsMail: boolean;
+  mapTileUrl: string;
+  searchesAddresses: boolean;
+}

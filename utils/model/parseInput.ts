@@ -1,0 +1,56 @@
+import { ValidationError, type AnyObjectSchema, type InferType, type Schema } from 'yup';
+import { Refusal } from './errors';
+
+interface FieldRule {
+  name: string;
+  schema: Schema;
+  required: boolean;
+  maxEntries: number;
+}
+
+const rulesBySchema = new WeakMap<AnyObjectSchema, FieldRule[]>();
+
+function rulesOf(object: AnyObjectSchema): FieldRule[] {
+  let rules = rulesBySchema.get(object);
+  if (!rules) {
+    rules = Object.entries(object.fields as Record<string, Schema>).map(([name, schema]) => {
+      const { optional, type, tests } = schema.describe();
+      const max = type === 'array' ? tests.find((test) => test.name === 'max')?.params?.max : undefined;
+      return { name, schema, required: !optional, maxEntries: typeof max === 'number' ? max : Infinity };
+    });
+    rulesBySchema.set(object, rules);
+  }
+  return rules;
+}
+
+export const isPlainObject = (value: unknown): value is Record<string, unknown> =>
+  typeof value === 'object' && value !== null && !Array.isArray(value);
+
+function parseField({ name, schema, maxEntries }: FieldRule, value: unknown): unknown {
+  const label = schema.spec.label ?? name;
+  // yup would check every entry before it looks at the length.
+  if (Array.isArray(value) && value.length > maxEntries) {
+    throw new Refusal('invalid', `${label} can have at most ${maxEntries} entries`, name);
+  }
+  try {
+    if (schema.type === 'object' && isPlainObject(value)) return parseInput(schema as AnyObjectSchema, value);
+    return schema.validateSync(value, { disableStackTrace: true });
+  } catch (error) {
+    const explained = ValidationError.isError(error) || error instanceof Refusal;
+    throw new Refusal('invalid', explained ? error.message : `${label} is not valid`, name);
+  }
+}
+
+/**
+ * The fields of `input` that `schema` names, checked and tidied. Absent fields stay absent, so the same
+ * function serves creating and changing. Throws a Refusal that names the first bad field.
+ */
+export function parseInput<S extends AnyObjectSchema>(schema: S, input: unknown): InferType<S> {
+  if (!isPlainObject(input)) throw new Refusal('invalid', 'The request must hold a JSON object');
+  const parsed: Record<string, unknown> = {};
+  for (const rule of rulesOf(schema)) {
+    const value = input[rule.name];
+    if (value !== undefined || rule.required) parsed[rule.name] = parseField(rule, value);
+  }
+  return parsed;
+}

@@ -1,0 +1,33 @@
+import type { Moment } from '../model/records';
+import { dayIn, productionDay } from '../time/zone';
+
+type Placed = Pick<Moment, 'startsAt' | 'allDay'>;
+
+export const timelineDay = (moment: Placed, zone: string): string =>
+  moment.allDay ? dayIn(moment.startsAt, zone) : productionDay(moment.startsAt, zone);
+
+const compare = (a: string, b: string): number => (a < b ? -1 : a > b ? 1 : 0);
+
+/** Time order, with ties settled the same way on every device. */
+export const byStart = (a: Moment, b: Moment): number =>
+  compare(a.startsAt, b.startsAt) ||
+  compare(a.endsAt ?? '', b.endsAt ?? '') ||
+  compare(a.title, b.title) ||
+  compare(a.id, b.id);
+
+export interface TimelineDay {
+  day: string;
+  moments: Moment[];
+}
+
+/** Production days in order. All-day moments come first in theirs, since midnight is before 05:00. */
+export function groupByDay(moments: readonly Moment[], zone: string): TimelineDay[] {
+  const days = new Map<string, Moment[]>();
+  for (const moment of [...moments].sort(byStart)) {
+    const day = timelineDay(moment, zone);
+    const sameDay = days.get(day);
+    if (sameDay) sameDay.push(moment);
+    else days.set(day, [moment]);
+  }
+  return [...days].map(([day, ofDay]) => ({ day, moments: ofDay })).sort((a, b) => compare(a.day, b.day));
+}
