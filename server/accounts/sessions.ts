@@ -1,0 +1,76 @@
+import type { FastifyRequest } from 'fastify';
+import { Refusal } from '../../utils/model/errors';
+import { DAY } from '../../utils/time/days';
+import type { Context } from '../context';
+import { inChunks } from '../database/inChunks';
+import type { Db } from '../database/tables';
+import { hashToken, randomToken } from './tokens';
+
+/** A sign-in that is not used for this long ends. */
+export const SESSION_IDLE_LIMIT = 60 * DAY;
+
+export interface Session {
+  tokenHash: string;
+  userId: string;
+}
+
+export const bearerToken = (request: FastifyRequest): string | undefined =>
+  /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
+
+export const signedOut = (): Refusal => new Refusal('signed_out', 'You have been signed out. Sign in again.');
+
+export async function startSession(db: Db, userId: string, now: number): Promise<string> {
+  const token = randomToken();
+  await db
+    .insertInto('sessions')
+    .values({ tokenHash: hashToken(token), userId, usedAt: now })
+    .execute();
+  return token;
+}
+
+export async function findSession(
+  { db, now }: Context,
+  token: string | undefined,
+): Promise<Session | undefined> {
+  if (!token) return undefined;
+  const tokenHash = hashToken(token);
+  const row = await db
+    .selectFrom('sessions')
+    .select(['userId', 'usedAt'])
+    .where('tokenHash', '=', tokenHash)
+    .executeTakeFirst();
+  if (!row || now() - row.usedAt > SESSION_IDLE_LIMIT) return undefined;
+  // Once a day is exact enough, and keeps reads from writing.
+  if (now() - row.usedAt > DAY)
+    await db.updateTable('sessions').set({ usedAt: now() }).where('tokenHash', '=', tokenHash).execute();
+  return { tokenHash, userId: row.userId };
+}
+
+export async function requireSession(context: Context, token: string | undefined): Promise<Session> {
+  const session = await findSession(context, token);
+  if (!session) throw signedOut();
+  return session;
+}
+
+/** Those of these sign-ins that have not ended. */
+export async function liveTokenHashes({ db }: Context, tokenHashes: string[]): Promise<Set<string>> {
+  const live = new Set<string>();
+  for (const chunk of inChunks(tokenHashes)) {
+    const rows = await db
+      .selectFrom('sessions')
+      .select('tokenHash')
+      .where('tokenHash', 'in', chunk)
+      .execute();
+    for (const row of rows) live.add(row.tokenHash);
+  }
+  return live;
+}
+
+/** After the commit, publish `sessions` on the bus so that their sockets close too. */
+export async function endOtherSessions(db: Db, userId: string, keep?: Session): Promise<void> {
+  await db
+    .deleteFrom('sessions')
+    .where('userId', '=', userId)
+    .where('tokenHash', '!=', keep?.tokenHash ?? '')
+    .execute();
+}

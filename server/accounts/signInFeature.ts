@@ -1,0 +1,102 @@
+import { hash, verify } from '@node-rs/argon2';
+import {
+  magicLinkSchema,
+  magicLinkUseSchema,
+  signInSchema,
+  signUpSchema,
+} from '../../utils/model/accountSchemas';
+import { Refusal } from '../../utils/model/errors';
+import { MINUTE } from '../../utils/time/days';
+import type { Feature } from '../context';
+import { acceptInvitationsTo } from '../people/joining';
+import { sendMagicLink, spendMagicLink } from './magicLinks';
+import { bearerToken, findSession, SESSION_IDLE_LIMIT, startSession } from './sessions';
+import { limitGuesses } from './strikes';
+import { randomToken } from './tokens';
+import { findUserByEmail, insertUser, toUser } from './users';
+
+export const signInFeature: Feature = (api, context) => {
+  const { db, now } = context;
+  // Checked against when there is no account, so that the time taken does not tell.
+  let decoyHash: Promise<string> | undefined;
+
+  api.open(
+    'POST /api/auth/sign-up',
+    { summary: 'Create an account', body: signUpSchema },
+    async ({ body, request }) => {
+      const { email, displayName } = body;
+      const user = await insertUser(
+        db,
+        { email, displayName, passwordHash: await hash(body.password), emailProven: 0 },
+        now(),
+      );
+      if (!user)
+        throw new Refusal('email_taken', 'This address already has an account. Sign in instead.', 'email');
+      await sendMagicLink(context, { email, purpose: 'prove', address: request.ip });
+      return { token: await startSession(db, user.id, now()), user: toUser(user) };
+    },
+  );
+
+  api.open(
+    'POST /api/auth/sign-in',
+    { summary: 'Sign in with a password', body: signInSchema },
+    ({ body, request }) =>
+      limitGuesses(context, body.email, request.ip, async () => {
+        const wrong = () => new Refusal('wrong_credentials', 'Wrong e-mail or password');
+        const user = await findUserByEmail(db, body.email);
+        const expected = user?.passwordHash ?? (await (decoyHash ??= hash(randomToken())));
+        if (!(await verify(expected, body.password)) || !user) throw wrong();
+        const token = await context.database.transaction(async (trx) => {
+          // Locks the account, so that a password that changed during the slow check starts no sign-in.
+          const unchanged = await trx
+            .updateTable('users')
+            .set({ passwordHash: expected })
+            .where('id', '=', user.id)
+            .where('passwordHash', '=', expected)
+            .executeTakeFirst();
+          if (unchanged.numUpdatedRows === 0n) throw wrong();
+          return startSession(trx, user.id, now());
+        });
+        return { token, user: toUser(user) };
+      }),
+  );
+
+  api.open(
+    'POST /api/auth/magic-link',
+    { summary: 'Mail a sign-in link. The reply is the same for any address', body: magicLinkSchema },
+    async ({ body, request }) => {
+      const purpose = body.resetPassword ? 'reset' : 'sign-in';
+      if (!(await sendMagicLink(context, { email: body.email, purpose, address: request.ip }))) {
+        throw new Refusal(
+          'too_often',
+          'Too many links were asked for (the limit is 10 an hour). Use the latest one.',
+        );
+      }
+    },
+  );
+
+  api.open(
+    'POST /api/auth/magic-link/use',
+    { summary: 'Spend a mailed link, and optionally set a new password', body: magicLinkUseSchema },
+    async ({ body, request }) => {
+      const session = await findSession(context, bearerToken(request));
+      const { token, user } = await spendMagicLink(context, { ...body, session });
+      await acceptInvitationsTo(context, user);
+      return { token, user: toUser(user) };
+    },
+  );
+
+  api.signedIn('POST /api/auth/sign-out', { summary: 'End this sign-in' }, async ({ session }) => {
+    await db.deleteFrom('sessions').where('tokenHash', '=', session.tokenHash).execute();
+    context.bus.publish('sessions', { userId: session.userId });
+  });
+
+  context.jobs.every(10 * MINUTE, async () => {
+    await db
+      .deleteFrom('sessions')
+      .where('usedAt', '<', now() - SESSION_IDLE_LIMIT)
+      .execute();
+    await db.deleteFrom('magicLinks').where('expiresAt', '<', now()).execute();
+    await db.deleteFrom('strikes').where('expiresAt', '<', now()).execute();
+  });
+};

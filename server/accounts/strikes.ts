@@ -1,0 +1,77 @@
+import { randomUUID } from 'node:crypto';
+import { keyedQueue } from '../../utils/keyedQueue';
+import { isRefusal, Refusal } from '../../utils/model/errors';
+import { MINUTE } from '../../utils/time/days';
+import type { Context } from '../context';
+import { hashToken } from './tokens';
+
+export interface Cap {
+  key: string;
+  max: number;
+  window: number;
+}
+
+/** Whether `amount` more strikes would pass any of the caps. They are counted in the database, for all processes. */
+export async function wouldExceed({ db, now, settings }: Context, caps: Cap[], amount = 1): Promise<boolean> {
+  if (settings.RATE_LIMIT === 'off') return false;
+  const counts = await db
+    .selectFrom('strikes')
+    .select((eb) => ['key', eb.fn.countAll<number>().as('strikes')])
+    .where(
+      'key',
+      'in',
+      caps.map(({ key }) => hashToken(key)),
+    )
+    .where('expiresAt', '>', now())
+    .groupBy('key')
+    .execute();
+  return caps.some(
+    ({ key, max }) => (counts.find((row) => row.key === hashToken(key))?.strikes ?? 0) + amount > max,
+  );
+}
+
+export async function strike({ db, now, settings }: Context, caps: Cap[], amount = 1): Promise<void> {
+  if (settings.RATE_LIMIT === 'off' || amount === 0) return;
+  const rows = caps.flatMap(({ key, window }) =>
+    Array.from({ length: amount }, () => ({
+      id: randomUUID(),
+      key: hashToken(key),
+      expiresAt: now() + window,
+    })),
+  );
+  await db.insertInto('strikes').values(rows).execute();
+}
+
+const oneGuessAtATime = keyedQueue();
+
+/**
+ * Runs a check of a password or code. Only failures count, since a whole crew shares the venue's address.
+ * The wider caps stop one account being tried from everywhere, and every account from one place.
+ */
+export function limitGuesses<T>(
+  context: Context,
+  account: string,
+  address: string,
+  guess: () => Promise<T>,
+): Promise<T> {
+  const window = 15 * MINUTE;
+  const caps = [
+    { key: `guess ${account} ${address}`, max: 10, window },
+    { key: `guess ${account}`, max: 100, window },
+    { key: `guess from ${address}`, max: 300, window },
+  ];
+  return oneGuessAtATime(account, async () => {
+    if (await wouldExceed(context, caps)) {
+      throw new Refusal(
+        'too_often',
+        'Too many wrong tries (the limit is 10 in 15 minutes). Wait, or use an e-mailed link.',
+      );
+    }
+    try {
+      return await guess();
+    } catch (error) {
+      if (isRefusal(error, 'wrong_credentials', 'not_found', 'invalid')) await strike(context, caps);
+      throw error;
+    }
+  });
+}

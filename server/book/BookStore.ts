@@ -1,0 +1,151 @@
+import { randomBytes } from 'node:crypto';
+import { LRUCache } from 'lru-cache';
+import { keyedQueue } from '../../utils/keyedQueue';
+import { Refusal } from '../../utils/model/errors';
+import { isId } from '../../utils/model/fields';
+import type { Database } from '../database/openDatabase';
+import type { Bus } from '../live/Bus';
+import { commit } from './commit';
+import { Draft } from './Draft';
+import { EventBook, type Entry, type StoredKind } from './EventBook';
+
+/** Of serialised records; the parsed copies take about as much again. */
+const CACHE_BYTES = 128 * 1024 * 1024;
+
+export const notAMember = (): Refusal => new Refusal('not_a_member', 'You are not a member of this event');
+
+export const newEpoch = (): string => randomBytes(4).toString('hex');
+
+/**
+ * The only way to an event's records. Books are kept in memory, but the database's revision decides: every
+ * read checks it and every write is conditional on it, so any number of processes agree.
+ */
+export class BookStore {
+  private readonly cache = new LRUCache<string, EventBook>({ max: 5000, maxSize: CACHE_BYTES });
+  private readonly observers: ((draft: Draft) => void)[] = [];
+  private readonly writing = keyedQueue();
+  private readonly loading = keyedQueue();
+
+  constructor(
+    private readonly database: Database,
+    private readonly bus: Bus,
+    private readonly now: () => number,
+  ) {}
+
+  /** Sees every write before it is committed, by whatever route, and may add to it. */
+  observe(observer: (draft: Draft) => void): void {
+    this.observers.push(observer);
+  }
+
+  /** The current book, or undefined when there is no such event. It moves on with later writes. */
+  async read(eventId: string): Promise<EventBook | undefined> {
+    if (!isId(eventId)) return undefined;
+    const known = this.cache.peek(eventId)?.revision ?? 0;
+    const head = await this.database.db
+      .selectFrom('events')
+      .select(['epoch', 'revision'])
+      .where('id', '=', eventId)
+      .executeTakeFirst();
+    if (!head || head.revision < known) this.cache.delete(eventId);
+    if (!head) return undefined;
+
+    const current = () => {
+      const book = this.cache.get(eventId);
+      return book?.epoch === head.epoch && book.revision >= head.revision ? book : undefined;
+    };
+    return current() ?? this.loading(eventId, async () => current() ?? this.catchUp(eventId, head.epoch));
+  }
+
+  /** Runs `change` on the current book and commits what it drafted. A thrown error writes nothing. */
+  write<T>(eventId: string, change: (draft: Draft) => T): Promise<T> {
+    return this.writing(eventId, async () => {
+      let book = this.cache.get(eventId) ?? (await this.read(eventId));
+      for (let collisions = 0; book;) {
+        const draft = new Draft(book, this.now());
+        let conclude: (() => T) | undefined;
+        try {
+          const result = this.fill(draft, change);
+          if (draft.changes.length === 0) conclude = () => result;
+          else if (await this.save(draft)) return result;
+        } catch (error) {
+          // A random invite code that is taken: draw again.
+          if (this.database.isDuplicateKey(error) && ++collisions < 3) continue;
+          if (!(error instanceof Refusal)) throw error;
+          conclude = () => {
+            throw error;
+          };
+        }
+        // A refusal, or "nothing to do", holds only if it was judged on the latest book.
+        book = await this.read(eventId);
+        if (conclude && book?.revision === draft.revision - 1) return conclude();
+      }
+      throw notAMember();
+    });
+  }
+
+  async create<T>(eventId: string, change: (draft: Draft) => T): Promise<T> {
+    for (let collisions = 1; ; collisions++) {
+      const draft = new Draft(new EventBook(eventId, newEpoch()), this.now());
+      const result = this.fill(draft, change);
+      try {
+        await this.save(draft);
+        return result;
+      } catch (error) {
+        if (!this.database.isDuplicateKey(error) || collisions === 3) throw error;
+      }
+    }
+  }
+
+  private fill<T>(draft: Draft, change: (draft: Draft) => T): T {
+    const result = change(draft);
+    // A revision is read back from its records, so each must stamp at least one.
+    if (draft.changes.length === 0 && (draft.deletesEvent || draft.effects.length > 0)) {
+      draft.stamp('event', draft.eventId);
+    }
+    if (draft.changes.length > 0) for (const observer of this.observers) observer(draft);
+    return result;
+  }
+
+  private async save(draft: Draft): Promise<boolean> {
+    const entries = await commit(this.database, draft);
+    if (!entries) return false;
+    draft.base.apply(entries);
+    if (draft.deletesEvent) this.cache.delete(draft.eventId);
+    else this.keep(draft.base);
+    this.bus.publish('book', { eventId: draft.eventId });
+    for (const followUp of draft.followUps) followUp();
+    return true;
+  }
+
+  /** One statement sees one state of the database, so no transaction is needed. */
+  private async catchUp(eventId: string, epoch: string): Promise<EventBook | undefined> {
+    const cached = this.cache.get(eventId);
+    const book = cached?.epoch === epoch ? cached : new EventBook(eventId, epoch);
+    const rows = await this.database.db
+      .selectFrom('records')
+      .select(['kind', 'id', 'revision', 'data'])
+      .where('eventId', '=', eventId)
+      .where('revision', '>', book.revision)
+      .orderBy('revision')
+      .execute();
+    // The revision had moved, so no rows means that the event has just been deleted.
+    if (rows.length === 0) return undefined;
+    book.apply(
+      rows.map(({ kind, id, revision, data }) => ({
+        kind: kind as StoredKind,
+        id,
+        revision,
+        record: data === null ? null : (JSON.parse(data) as Entry['record']),
+        json: data,
+      })),
+    );
+    this.keep(book);
+    return book;
+  }
+
+  private keep(book: EventBook): void {
+    // Setting the same object again would not weigh it again.
+    this.cache.delete(book.eventId);
+    this.cache.set(book.eventId, book, { size: Math.min(book.bytes, CACHE_BYTES) });
+  }
+}

@@ -1,0 +1,78 @@
+import { inChunks } from '../database/inChunks';
+import type { Database } from '../database/openDatabase';
+import type { Db } from '../database/tables';
+import type { Draft } from './Draft';
+import type { Entry } from './EventBook';
+
+/** Raises the revision only from the one that the draft was made on. This is what orders all writers. */
+async function claimRevision(trx: Db, draft: Draft): Promise<boolean> {
+  const { ownerId, inviteCode } = draft.event;
+  const row = { revision: draft.revision, ownerId, inviteCode };
+  if (draft.base.revision === 0) {
+    await trx
+      .insertInto('events')
+      .values({ id: draft.eventId, epoch: draft.base.epoch, ...row })
+      .execute();
+    return true;
+  }
+  const { numUpdatedRows } = await trx
+    .updateTable('events')
+    .set(draft.event === draft.base.event ? { revision: draft.revision } : row)
+    .where('id', '=', draft.eventId)
+    .where('revision', '=', draft.base.revision)
+    .executeTakeFirst();
+  return numUpdatedRows === 1n;
+}
+
+async function saveRecords(trx: Db, eventId: string, entries: Entry[]): Promise<void> {
+  for (const chunk of inChunks(entries)) {
+    await trx
+      .insertInto('records')
+      .values(chunk.map(({ kind, id, revision, json }) => ({ eventId, kind, id, revision, data: json })))
+      .onConflict((conflict) =>
+        conflict.columns(['eventId', 'kind', 'id']).doUpdateSet((eb) => ({
+          revision: eb.ref('excluded.revision'),
+          data: eb.ref('excluded.data'),
+        })),
+      )
+      .execute();
+  }
+}
+
+async function indexMembers(trx: Db, draft: Draft): Promise<void> {
+  for (const changes of inChunks(draft.changesOf('members'))) {
+    await trx
+      .deleteFrom('memberships')
+      .where(
+        'id',
+        'in',
+        changes.map(({ id }) => id),
+      )
+      .execute();
+    const rows = changes.flatMap(({ after }) => {
+      if (!after) return [];
+      const { id, eventId, userId, status, invitedEmail, invitation } = after;
+      return [{ id, eventId, userId, status, invitedEmail, invitation }];
+    });
+    if (rows.length > 0) await trx.insertInto('memberships').values(rows).execute();
+  }
+}
+
+/** Writes a draft in one transaction. Null means that someone else wrote first, and nothing was written. */
+export function commit(database: Database, draft: Draft): Promise<Entry[] | null> {
+  const entries = draft.changes.map(({ kind, id, after }): Entry => ({
+    kind,
+    id,
+    revision: draft.revision,
+    record: after ?? null,
+    json: after ? JSON.stringify(after) : null,
+  }));
+  return database.transaction(async (trx) => {
+    if (!(await claimRevision(trx, draft))) return null;
+    await saveRecords(trx, draft.eventId, entries);
+    await indexMembers(trx, draft);
+    for (const effect of draft.effects) await effect(trx);
+    if (draft.deletesEvent) await trx.deleteFrom('events').where('id', '=', draft.eventId).execute();
+    return entries;
+  });
+}

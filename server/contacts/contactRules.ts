@@ -1,0 +1,17 @@
+import { EVERYONE } from '../../utils/access/audience';
+import type { SectionRules } from '../sections/SectionRules';
+
+const NO_CATEGORY = 'Other';
+
+export const contactRules: SectionRules<'contacts'> = {
+  defaults: () => ({
+    company: null,
+    function: null,
+    phone: null,
+    whatsapp: null,
+    email: null,
+    note: null,
+    ...EVERYONE,
+  }),
+  settle: (contact) => ({ ...contact, category: contact.category || NO_CATEGORY }),
+};

@@ -1,0 +1,71 @@
+import { isInAudience } from '../../utils/access/access';
+import { TEAM_ONLY } from '../../utils/access/audience';
+import { folderChain } from '../../utils/book/folderChain';
+import { Refusal } from '../../utils/model/errors';
+import { LIMITS } from '../../utils/model/limits';
+import type { Draft } from '../book/Draft';
+import type { BookView } from '../book/EventBook';
+import type { SectionRules } from '../sections/SectionRules';
+
+const chainIn = (book: BookView, folderId: string | null) =>
+  folderChain(folderId, (id) => book.get('folders', id));
+
+function checkFolderExists(draft: Draft, folderId: string | null, field: string): void {
+  if (folderId && !draft.get('folders', folderId))
+    throw new Refusal('invalid', 'Folder no longer exists', field);
+}
+
+export const folderRules: SectionRules<'folders'> = {
+  defaults: () => ({ parentId: null }),
+  settle(folder, _before, { draft }) {
+    checkFolderExists(draft, folder.parentId, 'parentId');
+    const above = chainIn(draft, folder.parentId);
+    if (above.some(({ id }) => id === folder.id))
+      throw new Refusal('invalid', 'A folder cannot move into itself', 'parentId');
+    if (above.length >= LIMITS.folderDepth) {
+      throw new Refusal('invalid', `Folders can be nested at most ${LIMITS.folderDepth} deep`, 'parentId');
+    }
+    return folder;
+  },
+  beforeDelete(folder, { draft, me }) {
+    const doomed = new Set(
+      draft
+        .list('folders')
+        .filter(({ id }) => chainIn(draft, id).includes(folder))
+        .map(({ id }) => id),
+    );
+    const documents = draft.list('documents').filter(({ folderId }) => folderId && doomed.has(folderId));
+    if (!documents.every((document) => isInAudience(me, document))) {
+      throw new Refusal(
+        'not_allowed',
+        'This folder holds documents that you cannot see. Ask the owner to delete it.',
+      );
+    }
+    for (const { id } of documents) draft.remove('documents', id);
+    for (const id of doomed) draft.remove('folders', id);
+  },
+};
+
+export const documentRules: SectionRules<'documents'> = {
+  defaults: ({ draft, me }) => ({
+    folderId: null,
+    uploadedBy: me.userId as string,
+    uploadedAt: draft.nowIso,
+    ...TEAM_ONLY,
+  }),
+  settle(document, _before, { draft }) {
+    checkFolderExists(draft, document.folderId, 'folderId');
+    return document;
+  },
+};
+
+/** A folder is visible for what it holds, so those above a change may have appeared or vanished for someone. */
+export function stampFoldersAbove(draft: Draft): void {
+  const parents = new Set<string | null | undefined>();
+  for (const { before, after } of draft.changesOf('documents'))
+    parents.add(before?.folderId).add(after?.folderId);
+  for (const { before, after } of draft.changesOf('folders'))
+    parents.add(before?.parentId).add(after?.parentId);
+  for (const parent of parents)
+    for (const { id } of chainIn(draft, parent ?? null)) draft.stamp('folders', id);
+}

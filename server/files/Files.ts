@@ -1,0 +1,146 @@
+import { createHmac, randomUUID, timingSafeEqual } from 'node:crypto';
+import { mkdir, rm } from 'node:fs/promises';
+import { join } from 'node:path';
+import type { FastifyRequest } from 'fastify';
+import type { AnyObjectSchema, InferType } from 'yup';
+import { Refusal } from '../../utils/model/errors';
+import { parseInput } from '../../utils/model/parseInput';
+import type { EventInfo } from '../../utils/model/records';
+import { HOUR, MINUTE } from '../../utils/time/days';
+import { inChunks } from '../database/inChunks';
+import type { Db, Tables } from '../database/tables';
+import type { Job, Jobs } from '../jobs/Jobs';
+import type { Settings } from '../settings';
+import type { FileStore } from './FileStore';
+import { readUpload } from './readUpload';
+
+const LINK_LIFETIME = 5 * MINUTE;
+
+export type StoredFile = Tables['files'];
+
+export interface LinkClaim {
+  eventId: string;
+  userId: string;
+  id: string;
+}
+
+/** Judges a link when it is used. Throws, or gives nothing, when its holder may no longer have the file. */
+type LinkCheck = (claim: LinkClaim) => Promise<{ fileId: string; name?: string } | undefined>;
+
+interface Received<Fields> {
+  file: StoredFile;
+  fields: Fields;
+  /** Run it in the transaction that saves whatever refers to the file. Without it the file is deleted. */
+  keep(trx: Db): Promise<void>;
+}
+
+/** A file's bytes are stored before its row and deleted after it, so no row ever lacks its bytes. */
+export class Files {
+  readonly incomingFolder: string;
+  private readonly sweep: Job<string[]>;
+  private readonly linkChecks = new Map<string, LinkCheck>();
+
+  constructor(
+    readonly store: FileStore,
+    private readonly needs: { db: Db; jobs: Jobs; settings: Settings; secret: string; now(): number },
+  ) {
+    this.incomingFolder = join(needs.settings.DATA_DIR, 'incoming');
+    this.sweep = needs.jobs.define('delete-files', (ids: string[]) => this.deleteUnlessKept(ids));
+  }
+
+  /** Reads an upload, checks its size, type and fields, stores it, and hands it to `save`. */
+  async receive<S extends AnyObjectSchema, T>(
+    request: FastifyRequest,
+    { event, fields: schema }: { event: EventInfo | null; fields?: S },
+    save: (received: Received<InferType<S>>) => Promise<T>,
+  ): Promise<T> {
+    const { db, now } = this.needs;
+    const id = randomUUID();
+    const path = join(this.incomingFolder, id);
+    let stored = false;
+    try {
+      await mkdir(this.incomingFolder, { recursive: true, mode: 0o700 });
+      const { fields: sent, ...upload } = await readUpload(request, path);
+      const fields = schema ? parseInput(schema, sent) : {};
+      if (event) await this.checkQuota(event.ownerId, upload.sizeBytes);
+
+      // If this process dies from here on, the job finds the orphan.
+      await this.sweep.add(db, [id], { key: id, runAt: now() + HOUR });
+      stored = true;
+      await this.store.put(id, path);
+      const file = { id, eventId: event?.id ?? null, ...upload };
+      const keep = async (trx: Db) => {
+        await trx.insertInto('files').values(file).execute();
+        await this.sweep.cancel(trx, id);
+      };
+      return await save({ file, fields, keep });
+    } finally {
+      await rm(path, { force: true });
+      // Should this fail too, the job does it later.
+      if (stored) await this.deleteUnlessKept([id]).catch(() => undefined);
+    }
+  }
+
+  /** Deletes the rows now, and the bytes once the transaction has committed. */
+  async discard(trx: Db, ids: string[]): Promise<void> {
+    for (const chunk of inChunks(ids, 100)) {
+      await trx.deleteFrom('files').where('id', 'in', chunk).execute();
+      await this.sweep.add(trx, chunk);
+    }
+  }
+
+  /** Names a kind of download link and returns the function that makes one. */
+  defineLink(kind: string, check: LinkCheck): (claim: LinkClaim) => string {
+    this.linkChecks.set(kind, check);
+    return ({ eventId, userId, id }) => {
+      const content = [kind, eventId, userId, id, this.needs.now() + LINK_LIFETIME].join('~');
+      return `/api/files/${content}~${this.sign(content).toString('base64url')}`;
+    };
+  }
+
+  async followLink(link: string): Promise<StoredFile> {
+    const parts = link.split('~');
+    const signature = Buffer.from(parts.pop() ?? '');
+    const expected = Buffer.from(this.sign(parts.join('~')).toString('base64url'));
+    const [kind = '', eventId = '', userId = '', id = '', expiresAt] = parts;
+    const genuine = signature.length === expected.length && timingSafeEqual(signature, expected);
+    const target =
+      genuine &&
+      Number(expiresAt) > this.needs.now() &&
+      (await this.linkChecks.get(kind)?.({ eventId, userId, id }));
+    const file =
+      target &&
+      (await this.needs.db
+        .selectFrom('files')
+        .selectAll()
+        .where('id', '=', target.fileId)
+        .executeTakeFirst());
+    if (!file) throw new Refusal('not_found', 'This link has expired. Open the file again from the book.');
+    return { ...file, name: target.name ?? file.name };
+  }
+
+  private sign(content: string): Buffer {
+    return createHmac('sha256', this.needs.secret).update(content).digest();
+  }
+
+  private async checkQuota(ownerId: string, sizeBytes: number): Promise<void> {
+    const gigabytes = this.needs.settings.STORAGE_GB_PER_OWNER;
+    const { used } = await this.needs.db
+      .selectFrom('files')
+      .innerJoin('events', 'events.id', 'files.eventId')
+      .select((eb) => eb.fn.sum<number | null>('sizeBytes').as('used'))
+      .where('ownerId', '=', ownerId)
+      .executeTakeFirstOrThrow();
+    if ((used ?? 0) + sizeBytes > gigabytes * 1024 ** 3) {
+      throw new Refusal(
+        'too_large',
+        `The owner's events have reached their limit of ${gigabytes} GB of files`,
+      );
+    }
+  }
+
+  private async deleteUnlessKept(ids: string[]): Promise<void> {
+    const kept = await this.needs.db.selectFrom('files').select('id').where('id', 'in', ids).execute();
+    for (const id of ids) if (!kept.some((file) => file.id === id)) await this.store.delete(id);
+  }
+}

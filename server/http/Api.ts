@@ -1,0 +1,158 @@
+import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+import type { AnyObjectSchema, InferType } from 'yup';
+import { Refusal } from '../../utils/model/errors';
+import { CURSOR_HEADER } from '../../utils/model/live';
+import { parseInput } from '../../utils/model/parseInput';
+import type { Membership } from '../../utils/model/people';
+import { bearerToken, requireSession, type Session } from '../accounts/sessions';
+import { admit, type Need } from '../book/admit';
+import type { Draft } from '../book/Draft';
+import type { EventBook } from '../book/EventBook';
+import { cursorFor } from '../book/serialise';
+import type { Context } from '../context';
+
+type Method = 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
+type Route = `${Method} /api/${string}`;
+type EventRoute = `${Method} /api/events/:eventId${string}`;
+
+/** A reply that is already serialised. */
+export class RawJson {
+  constructor(readonly text: string) {}
+}
+
+interface Spec<S> {
+  summary: string;
+  body?: S;
+  bodyLimit?: number;
+  query?: string[];
+  /** The body is a multipart upload, which the handler reads itself. */
+  upload?: boolean;
+}
+
+export interface RouteInfo extends Spec<AnyObjectSchema> {
+  method: Method;
+  path: string;
+  needs: Need | 'nothing' | 'sign-in';
+}
+
+interface Call<S extends AnyObjectSchema> {
+  request: FastifyRequest;
+  reply: FastifyReply;
+  body: InferType<S>;
+  param(name: string): string;
+  query(name: string): string | null;
+}
+
+type SignedInCall<S extends AnyObjectSchema> = Call<S> & { session: Session; userId: string };
+type MemberCall<S extends AnyObjectSchema> = SignedInCall<S> & { me: Membership };
+
+/**
+ * Declares routes. Each kind of route checks its caller before it looks at the input, so no handler can
+ * forget to. A handler returns the reply's content, or nothing for 204, and refuses by throwing a Refusal.
+ */
+export class Api {
+  readonly routes: RouteInfo[] = [];
+
+  constructor(
+    readonly app: FastifyInstance,
+    private readonly context: Context,
+  ) {}
+
+  open<S extends AnyObjectSchema>(route: Route, spec: Spec<S>, handle: (call: Call<S>) => unknown): void {
+    this.add(route, { ...spec, needs: 'nothing' }, (call) => handle({ ...call, body: readBody(spec, call) }));
+  }
+
+  signedIn<S extends AnyObjectSchema>(
+    route: Route,
+    spec: Spec<S>,
+    handle: (call: SignedInCall<S>) => unknown,
+  ): void {
+    this.add(route, { ...spec, needs: 'sign-in' }, (call) => handle({ ...call, body: readBody(spec, call) }));
+  }
+
+  /** For reading the book, or for writing outside it. */
+  member<S extends AnyObjectSchema>(
+    route: EventRoute,
+    spec: Spec<S> & { needs: Need },
+    handle: (call: MemberCall<S> & { book: EventBook }) => unknown,
+  ): void {
+    this.add(route, spec, async (call) => {
+      const book = await this.context.books.read(call.param('eventId'));
+      const me = admit(book, call.userId, spec.needs);
+      return handle({ ...call, book: book as EventBook, me, body: readBody(spec, call) });
+    });
+  }
+
+  /** For one change to the book. The handler fills a draft, so it is synchronous and may run twice. */
+  change<S extends AnyObjectSchema>(
+    route: EventRoute,
+    spec: Spec<S> & { needs: Need },
+    handle: (call: MemberCall<S> & { draft: Draft }) => unknown,
+  ): void {
+    this.add(route, spec, (call) =>
+      this.write(call, spec.needs, (draft, me) => handle({ ...call, draft, me, body: readBody(spec, call) })),
+    );
+  }
+
+  /** A change made by a `member` route that first had to wait for something. Checks the need again. */
+  async write<T>(
+    call: Pick<SignedInCall<AnyObjectSchema>, 'param' | 'userId' | 'reply'>,
+    need: Need,
+    change: (draft: Draft, me: Membership) => T,
+  ): Promise<T> {
+    const { result, book } = await this.context.books.write(call.param('eventId'), (draft) => {
+      draft.author = admit(draft, call.userId, need);
+      return { result: change(draft, draft.author), book: draft.base };
+    });
+    const me = book.memberOf(call.userId);
+    if (me) call.reply.header(CURSOR_HEADER, cursorFor(book, me));
+    return result;
+  }
+
+  private add(
+    route: Route,
+    spec: Omit<RouteInfo, 'method' | 'path'>,
+    handle: (call: Omit<SignedInCall<AnyObjectSchema>, 'body'>) => unknown,
+  ): void {
+    const [method, path] = route.split(' ') as [Method, string];
+    this.routes.push({ ...spec, method, path });
+    const sessions = new WeakMap<FastifyRequest, Session>();
+    // Before the body is read, so that a stranger cannot make the server parse one.
+    const authenticate = async (request: FastifyRequest) =>
+      void sessions.set(request, await requireSession(this.context, bearerToken(request)));
+
+    this.app.route({
+      method,
+      url: path,
+      bodyLimit: spec.bodyLimit,
+      onRequest: spec.needs === 'nothing' ? [] : [authenticate],
+      handler: async (request, reply) => {
+        const session = sessions.get(request) as Session;
+        const result = await handle({
+          request,
+          reply,
+          session,
+          userId: session?.userId,
+          param: (name) => (request.params as Record<string, string>)[name] ?? '',
+          query: (name) => readQuery(request, name),
+        });
+        if (result === undefined) return reply.sent ? reply : reply.code(204).send();
+        return result instanceof RawJson ? reply.type('application/json').send(result.text) : result;
+      },
+    });
+  }
+}
+
+function readBody<S extends AnyObjectSchema>(
+  spec: Spec<S>,
+  { request }: { request: FastifyRequest },
+): InferType<S> {
+  return spec.body ? parseInput(spec.body, request.body ?? {}) : {};
+}
+
+function readQuery(request: FastifyRequest, name: string): string | null {
+  const value = (request.query as Record<string, unknown>)[name] ?? null;
+  if (value !== null && typeof value !== 'string')
+    throw new Refusal('invalid', `${name} can be given only once`, name);
+  return value;
+}

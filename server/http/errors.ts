@@ -1,0 +1,21 @@
+import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { ERROR_STATUS, Refusal } from '../../utils/model/errors';
+
+function explain(error: FastifyError, request: FastifyRequest): Refusal {
+  if (error instanceof Refusal) return error;
+  if (error.statusCode === 413) {
+    const megabytes = Math.round(request.routeOptions.bodyLimit / 1024 / 1024);
+    return new Refusal('too_large', `The request exceeds the limit of ${megabytes} MB`);
+  }
+  if (error.statusCode === 415) return new Refusal('invalid', 'Send the body as application/json');
+  if (error.statusCode !== undefined && error.statusCode < 500) {
+    return new Refusal('invalid', 'The request could not be read');
+  }
+  request.log.error({ err: error, route: request.routeOptions.url }, 'request failed');
+  return new Refusal('server_error', 'The server could not do this. Try again.');
+}
+
+export function sendError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
+  const { code, message, field } = explain(error, request);
+  void reply.code(ERROR_STATUS[code]).type('application/json').send({ error: { code, message, field } });
+}

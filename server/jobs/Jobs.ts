@@ -1,0 +1,153 @@
+import { randomUUID } from 'node:crypto';
+import type { FastifyBaseLogger } from 'fastify';
+import { backoff } from '../../utils/backoff';
+import { MINUTE, SECOND } from '../../utils/time/days';
+import type { Database } from '../database/openDatabase';
+import type { Db, Tables } from '../database/tables';
+
+const AT_ONCE = 32;
+/** A job that its process did not finish within this time is taken to have died with it. */
+const LEASE = 2 * MINUTE;
+
+export interface JobOptions {
+  runAt?: number;
+  /** Jobs of one kind and key merge: the latest payload runs once, at the earliest time, never twice at once. */
+  key?: string;
+}
+
+export interface Job<Payload> {
+  /** Pass the transaction of the change that calls for the work, so that both happen or neither. */
+  add(db: Db, payload: Payload, options?: JobOptions): Promise<void>;
+  cancel(db: Db, key: string): Promise<void>;
+}
+
+/** Background work that survives restarts and is retried until it succeeds, so handlers must be repeatable. */
+export class Jobs {
+  private readonly handlers = new Map<string, (payload: never) => Promise<void>>();
+  private readonly chores: { every: number; work: () => Promise<unknown> }[] = [];
+  private readonly running = new Set<Promise<unknown>>();
+  private readonly timers: NodeJS.Timeout[] = [];
+  private soon: NodeJS.Timeout | undefined;
+  private started = false;
+
+  constructor(
+    private readonly database: Database,
+    private readonly log: FastifyBaseLogger,
+    private readonly now: () => number,
+  ) {}
+
+  define<Payload>(kind: string, handler: (payload: Payload) => Promise<void>): Job<Payload> {
+    this.handlers.set(kind, handler);
+    return {
+      add: async (db, payload, { runAt = this.now(), key = randomUUID() } = {}) => {
+        const row = { id: `${kind}:${key}`, kind, payload: JSON.stringify(payload), runAt };
+        await db
+          .insertInto('jobs')
+          .values({ ...row, version: 0, lockedUntil: 0, failures: 0 })
+          .onConflict((conflict) =>
+            conflict.column('id').doUpdateSet((eb) => ({
+              payload: row.payload,
+              version: eb('jobs.version', '+', 1),
+              runAt: eb
+                .case()
+                .when('jobs.runAt', '<', runAt)
+                .then(eb.ref('jobs.runAt'))
+                .else(eb.ref('excluded.runAt'))
+                .end(),
+            })),
+          )
+          .execute();
+        if (runAt <= this.now()) this.wake();
+      },
+      cancel: async (db, key) =>
+        void (await db.deleteFrom('jobs').where('id', '=', `${kind}:${key}`).execute()),
+    };
+  }
+
+  /** Housekeeping that every process does on a timer, one run at a time. */
+  every(interval: number, work: () => Promise<unknown>): void {
+    this.chores.push({ every: interval, work });
+  }
+
+  start(): void {
+    this.started = true;
+    this.every(SECOND, () => this.claim());
+    for (const { every, work } of this.chores) {
+      let busy = false;
+      const run = () => {
+        if (busy) return;
+        busy = true;
+        this.track(work().finally(() => (busy = false)));
+      };
+      this.timers.push(setInterval(run, every));
+      run();
+    }
+  }
+
+  async stop(): Promise<void> {
+    this.started = false;
+    this.timers.forEach(clearInterval);
+    clearTimeout(this.soon);
+    while (this.running.size > 0) await Promise.all(this.running);
+  }
+
+  /** Lets work go on behind a request: a failure is logged, and a stop waits for it. */
+  track(work: Promise<unknown>): void {
+    const tracked: Promise<unknown> = work
+      .catch((err: unknown) => this.log.error({ err }, 'background work failed'))
+      .finally(() => this.running.delete(tracked));
+    this.running.add(tracked);
+  }
+
+  /** The short wait lets the adding transaction commit. If it has not, the next poll finds the job. */
+  private wake(): void {
+    if (!this.started || this.soon) return;
+    this.soon = setTimeout(() => {
+      this.soon = undefined;
+      this.track(this.claim());
+    }, 25);
+  }
+
+  private async claim(): Promise<void> {
+    const room = AT_ONCE - this.running.size;
+    if (room <= 0 || !this.started) return;
+    const { db, claiming } = this.database;
+    const now = this.now();
+    const due = db
+      .selectFrom('jobs')
+      .select('id')
+      .where('runAt', '<=', now)
+      .where('lockedUntil', '<=', now)
+      .where('kind', 'in', [...this.handlers.keys()])
+      .orderBy('runAt')
+      .limit(room);
+    const jobs = await db
+      .updateTable('jobs')
+      .set({ lockedUntil: now + LEASE })
+      .where('id', 'in', claiming(due))
+      .returningAll()
+      .execute();
+    for (const job of jobs) this.track(this.run(job));
+  }
+
+  private async run(job: Tables['jobs']): Promise<void> {
+    const { db } = this.database;
+    const release = db.updateTable('jobs').set({ lockedUntil: 0 }).where('id', '=', job.id);
+    try {
+      await this.handlers.get(job.kind)?.(JSON.parse(job.payload) as never);
+    } catch (err) {
+      this.log.warn({ err, kind: job.kind, failures: job.failures + 1 }, 'job failed and will be retried');
+      const runAt = this.now() + Math.round(backoff(job.failures, SECOND, 10 * MINUTE));
+      await release.set({ runAt, failures: job.failures + 1 }).execute();
+      return;
+    }
+    const done = await db
+      .deleteFrom('jobs')
+      .where('id', '=', job.id)
+      .where('version', '=', job.version)
+      .executeTakeFirst();
+    // It was added again while it ran, so it runs again.
+    if (done.numDeletedRows === 0n) await release.set({ failures: 0 }).execute();
+    this.wake();
+  }
+}

@@ -1,0 +1,106 @@
+import type { WebSocket } from 'ws';
+import { keyedQueue } from '../../utils/keyedQueue';
+import type { Frame } from '../../utils/model/live';
+import type { Membership } from '../../utils/model/people';
+import type { Session } from '../accounts/sessions';
+import { activeMember } from '../book/admit';
+import type { BookStore } from '../book/BookStore';
+import type { EventBook } from '../book/EventBook';
+import { serialiseUpdate } from '../book/serialise';
+
+/** A reader this far behind is cut off. It reconnects and catches up, which costs less than its backlog. */
+const MAX_BACKLOG_BYTES = 8 * 1024 * 1024;
+
+export interface Subscription {
+  socket: WebSocket;
+  session: Session;
+  eventId: string;
+  /** The last one that this socket was sent. */
+  cursor: string | null;
+}
+
+export function sendText(socket: WebSocket, text: string): void {
+  if (socket.bufferedAmount > MAX_BACKLOG_BYTES) socket.terminate();
+  else socket.send(text);
+}
+
+export const sendFrame = (socket: WebSocket, frame: Frame): void => sendText(socket, JSON.stringify(frame));
+
+/** Who in this process is listening to which event. Access is judged on the current book at every send. */
+export class Subscriptions {
+  private readonly byEvent = new Map<string, Map<WebSocket, Subscription>>();
+  private readonly inOrder = keyedQueue();
+  private readonly waiting = new Set<string>();
+
+  constructor(private readonly books: BookStore) {}
+
+  get eventIds(): string[] {
+    return [...this.byEvent.keys()];
+  }
+
+  get all(): Subscription[] {
+    return [...this.byEvent.values()].flatMap((subscriptions) => [...subscriptions.values()]);
+  }
+
+  has(eventId: string): boolean {
+    return this.byEvent.has(eventId);
+  }
+
+  /** Always answers: with the book, its changes or "gone". */
+  async add(subscription: Subscription): Promise<void> {
+    const { socket, eventId } = subscription;
+    const book = await this.books.read(eventId);
+    if (socket.readyState !== socket.OPEN) return;
+    this.byEvent.set(eventId, (this.byEvent.get(eventId) ?? new Map()).set(socket, subscription));
+    this.update(subscription, book, true);
+  }
+
+  remove(socket: WebSocket, eventId: string): void {
+    const subscriptions = this.byEvent.get(eventId);
+    subscriptions?.delete(socket);
+    if (subscriptions?.size === 0) this.byEvent.delete(eventId);
+  }
+
+  /** Brings every listener up to date. Calls that pile up behind a running one share the next. */
+  async refresh(eventId: string): Promise<void> {
+    if (!this.has(eventId) || this.waiting.has(eventId)) return;
+    this.waiting.add(eventId);
+    await this.inOrder(eventId, async () => {
+      this.waiting.delete(eventId);
+      const book = await this.books.read(eventId);
+      for (const subscription of this.byEvent.get(eventId)?.values() ?? [])
+        this.update(subscription, book, false);
+    });
+  }
+
+  /** Sends something that is not part of the book to the listening members who may have it. */
+  async send(
+    eventId: string,
+    frame: Frame,
+    mayHave: (member: Membership, book: EventBook) => boolean,
+  ): Promise<void> {
+    if (!this.has(eventId)) return;
+    await this.inOrder(eventId, async () => {
+      const book = await this.books.read(eventId);
+      const text = JSON.stringify(frame);
+      for (const { socket, session } of this.byEvent.get(eventId)?.values() ?? []) {
+        const member = activeMember(book, session.userId);
+        if (book && member && mayHave(member, book)) sendText(socket, text);
+      }
+    });
+  }
+
+  private update(subscription: Subscription, book: EventBook | undefined, evenIfEmpty: boolean): void {
+    const { socket, eventId, session, cursor: from } = subscription;
+    const me = activeMember(book, session.userId);
+    if (!book || !me) {
+      this.remove(socket, eventId);
+      sendFrame(socket, { type: 'gone', eventId });
+      return;
+    }
+    const { cursor, fields, isEmpty } = serialiseUpdate(book, me, from);
+    if (isEmpty && !evenIfEmpty) return;
+    subscription.cursor = cursor;
+    sendText(socket, `{"type":"book","eventId":"${eventId}","from":${JSON.stringify(from)},${fields}}`);
+  }
+}

@@ -1,0 +1,3 @@
+import type { Migration } from '../database/tables';
+
+export const locationMigrations: Migration[] = [];

@@ -1,0 +1,96 @@
+import { randomUUID } from 'node:crypto';
+import { Refusal } from '../../utils/model/errors';
+import { isId } from '../../utils/model/fields';
+import { LIMITS } from '../../utils/model/limits';
+import { DAY, HOUR } from '../../utils/time/days';
+import type { Feature } from '../context';
+import { applyBatch, applyUndo, batchSchema, undoOf, type Undo } from './batch';
+
+const UNDO_WINDOW = DAY;
+
+export const timelineFeature: Feature = (api, { db, jobs, now }) => {
+  const edit = ['timeline', 'edit'] as const;
+  const findBatch = (eventId: string, id: string) =>
+    db
+      .selectFrom('batches')
+      .selectAll()
+      .where('eventId', '=', eventId)
+      .where('id', '=', id)
+      .executeTakeFirst();
+
+  api.member(
+    'POST /api/events/:eventId/moments/batch',
+    {
+      summary: 'Add, change and delete moments, all or nothing',
+      needs: edit,
+      body: batchSchema,
+      bodyLimit: LIMITS.batchBytes,
+    },
+    async (call) => {
+      const { eventId } = call.book;
+      const batchId = call.body.batchId ?? randomUUID();
+      try {
+        await api.write(call, edit, (draft, me) => {
+          applyBatch({ draft, me }, call.body);
+          draft.effect((trx) =>
+            trx
+              .insertInto('batches')
+              .values({
+                eventId,
+                id: batchId,
+                createdAt: draft.now,
+                undo: JSON.stringify(undoOf(draft)),
+                undone: 0,
+              })
+              .execute(),
+          );
+        });
+      } catch (error) {
+        // A repeat fails on its own earlier work, or at the latest on its id.
+        if (!(await findBatch(eventId, batchId))) throw error;
+        await api.write(call, edit, () => undefined);
+      }
+      return { batchId };
+    },
+  );
+
+  api.member(
+    'POST /api/events/:eventId/moments/batch/:batchId/undo',
+    { summary: 'Put back what a batch changed, within a day', needs: edit },
+    async (call) => {
+      const { eventId } = call.book;
+      const batchId = call.param('batchId');
+      const batch = isId(batchId) ? await findBatch(eventId, batchId) : undefined;
+      if (batch?.undone) return;
+      if (!batch?.undo || batch.createdAt + UNDO_WINDOW < now()) {
+        throw new Refusal('not_found', 'This can no longer be undone (the limit is one day)');
+      }
+      const undo = JSON.parse(batch.undo) as Undo;
+      try {
+        await api.write(call, edit, (draft) => {
+          applyUndo(draft, undo);
+          draft.effect((trx) =>
+            trx
+              .updateTable('batches')
+              .set({ undone: 1, undo: null })
+              .where('eventId', '=', eventId)
+              .where('id', '=', batchId)
+              .execute(),
+          );
+        });
+      } catch (error) {
+        if (!(await findBatch(eventId, batchId))?.undone) throw error;
+      }
+    },
+  );
+
+  // The id stays, so that a late repeat still does nothing.
+  jobs.every(HOUR, () =>
+    db
+      .updateTable('batches')
+      .set({ undo: null })
+      .where('undo', 'is not', null)
+      .where('createdAt', '<', now() - UNDO_WINDOW)
+      .execute(),
+  );
+};
