@@ -1,3 +1,4 @@
+import { isIP } from 'node:net';
 import { number, object, string, type AnyObjectSchema, type InferType } from 'yup';
 import { parseInput } from '../utils/model/parseInput';
 
@@ -24,6 +25,12 @@ export function readSettings<S extends AnyObjectSchema>(schema: S, env: Environm
   return { ...schema.getDefault(), ...parseInput(schema, given) };
 }
 
+function isAddressOrRange(entry: string): boolean {
+  const [, address = '', bits] = /^([^/]+)(?:\/([1-9]\d*))?$/.exec(entry.trim()) ?? [];
+  const version = isIP(address);
+  return version !== 0 && Number(bits ?? 0) <= (version === 4 ? 32 : 128);
+}
+
 const settingsSchema = object({
   HOST: string().default('127.0.0.1'),
   PORT: numberSetting('PORT', 0, 65535).integer('PORT must be a whole number').default(4000),
@@ -36,6 +43,12 @@ const settingsSchema = object({
     'https://tile.openstreetmap.org/{z}/{x}/{y}.png',
   ),
   RADAR_KEY: string(),
+  SIGN_UP: choiceSetting('SIGN_UP', 'open', 'invited').default('open'),
+  TRUST_PROXY: string().test(
+    'addresses',
+    "TRUST_PROXY must list the proxies' addresses or ranges, such as 127.0.0.1,10.0.0.0/8",
+    (value) => !value || value.split(',').every(isAddressOrRange),
+  ),
   RATE_LIMIT: choiceSetting('RATE_LIMIT', 'on', 'off').default('on'),
   STORAGE_GB_PER_OWNER: numberSetting('STORAGE_GB_PER_OWNER', 0, 1e6).default(5),
   LOG_LEVEL: choiceSetting('LOG_LEVEL', 'debug', 'info', 'warn', 'error', 'silent').default('warn'),

@@ -7,7 +7,8 @@ import { FEATURES } from './features';
 import { Files } from './files/Files';
 import { openFileStore } from './files/openFileStore';
 import { Api, type RouteInfo } from './http/Api';
-import { createApp } from './http/createApp';
+import { closeApp, createApp } from './http/createApp';
+import { pageSecurity } from './http/securityHeaders';
 import { serveWebApp } from './http/serveWebApp';
 import { Jobs } from './jobs/Jobs';
 import { Bus } from './live/Bus';
@@ -22,6 +23,8 @@ export interface ServerOptions {
   now?: () => number;
   /** Where links go when no mail server is set. */
   print?: (line: string) => void;
+  /** Standard error unless given, which keeps the log apart from those links. */
+  writeLog?: (line: string) => void;
 }
 
 export interface RunningServer {
@@ -41,10 +44,11 @@ export async function startServer({
   webDir,
   now = Date.now,
   print = console.log,
+  writeLog = (line) => process.stderr.write(line),
 }: ServerOptions): Promise<RunningServer> {
   const settings = coreSettings(env);
   const store = openFileStore(env);
-  const app = await createApp(settings);
+  const app = await createApp(settings, writeLog);
   const { log } = app;
   const database = await openDatabase(settings, (err) => log.warn({ err }, 'lost a database connection'));
   const { db } = database;
@@ -57,8 +61,11 @@ export async function startServer({
   const mail = new Mailer(settings, jobs, publicUrl, print);
   const closers: (() => unknown)[] = [];
 
-  async function stop(): Promise<void> {
-    await app.close();
+  let stopped: Promise<void> | undefined;
+  const stop = () => (stopped ??= closeInOrder());
+
+  async function closeInOrder(): Promise<void> {
+    await closeApp(app);
     mail.stopRetrying();
     await jobs.stop();
     for (const close of closers) await close();
@@ -88,7 +95,8 @@ export async function startServer({
     };
     const api = new Api(app, context);
     for (const feature of FEATURES) await feature(api, context);
-    await serveWebApp(app, webDir);
+    // As a plugin, so that the API's routes do not pay for the pages' headers.
+    await app.register(serveWebApp, { webDir, security: pageSecurity(settings, env) });
     await bus.connect(database);
     await app.listen({ host: settings.HOST, port: settings.PORT, backlog: 4096 });
     url = localUrl(app.server.address() as AddressInfo);

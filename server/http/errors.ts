@@ -1,5 +1,7 @@
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { ERROR_STATUS, Refusal } from '../../utils/model/errors';
+import { API_HEADER } from '../../utils/model/live';
+import { asOutage } from '../Outage';
 
 function explain(error: FastifyError, request: FastifyRequest): Refusal {
   if (error instanceof Refusal) return error;
@@ -12,10 +14,18 @@ function explain(error: FastifyError, request: FastifyRequest): Refusal {
     return new Refusal('invalid', 'The request could not be read');
   }
   request.log.error({ err: error, route: request.routeOptions.url }, 'request failed');
+  const outage = asOutage(error);
+  if (outage) return new Refusal('unavailable', outage.message);
   return new Refusal('server_error', 'The server could not do this. Try again.');
 }
 
 export function sendError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
   const { code, message, field } = explain(error, request);
-  void reply.code(ERROR_STATUS[code]).type('application/json').send({ error: { code, message, field } });
+  // A browser reads no reply until it has sent its whole upload, so the rest is taken and dropped.
+  request.raw.unpipe().resume();
+  void reply
+    .code(ERROR_STATUS[code])
+    .header(API_HEADER, '1')
+    .type('application/json')
+    .send({ error: { code, message, field } });
 }

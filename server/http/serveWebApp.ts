@@ -1,3 +1,4 @@
+import helmet, { type FastifyHelmetOptions } from '@fastify/helmet';
 import fastifyStatic from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
 import { Refusal } from '../../utils/model/errors';
@@ -5,7 +6,11 @@ import { Refusal } from '../../utils/model/errors';
 const HAS_CONTENT_HASH = /[.-][0-9a-f]{32}\.\w+(\.br|\.gz)?$/;
 
 /** Serves the built web app. Any other address is one of its screens, and gets its page. */
-export async function serveWebApp(app: FastifyInstance, webDir: string | undefined): Promise<void> {
+export async function serveWebApp(
+  app: FastifyInstance,
+  { webDir, security }: { webDir: string | undefined; security: FastifyHelmetOptions },
+): Promise<void> {
+  await app.register(helmet, security);
   if (webDir) {
     await app.register(fastifyStatic, {
       root: webDir,

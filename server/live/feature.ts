@@ -13,6 +13,8 @@ const HEARTBEAT = 30 * SECOND;
 /** Catches a wake-up that was lost with the process that should have sent it. */
 const SWEEP = 5 * SECOND;
 const MAX_UNANSWERED_FRAMES = 1000;
+/** Pings from a peer that reads nothing would otherwise pile up as pongs. */
+const MAX_BACKLOG_FOR_PONG = 1024 * 1024;
 
 const subscribeSchema = object({
   token: text('token', 200),
@@ -60,6 +62,8 @@ function serveSocket(context: Context, socket: WebSocket): void {
     if (++unanswered > MAX_UNANSWERED_FRAMES) return socket.terminate();
     queue = queue.then(() => answer(data.toString()).catch(refuse)).then(() => void unanswered--);
   });
+
+  socket.on('ping', (data) => socket.bufferedAmount < MAX_BACKLOG_FOR_PONG && socket.pong(data));
 
   let answeredHeartbeat = true;
   socket.on('pong', () => (answeredHeartbeat = true));

@@ -1,0 +1,59 @@
+import { openAsBlob } from 'node:fs';
+import { rm } from 'node:fs/promises';
+import { Readable } from 'node:stream';
+import type { ReadableStream } from 'node:stream/web';
+import { AwsClient } from 'aws4fetch';
+import { object, string, type InferType } from 'yup';
+import { MINUTE, SECOND } from '../../utils/time/days';
+import { Outage } from '../Outage';
+import { urlSetting } from '../settings';
+import type { FileStore } from './FileStore';
+
+const needed = (name: string) => `${name} must be set along with the other S3 settings`;
+
+export const s3Settings = object({
+  S3_ENDPOINT: urlSetting('S3_ENDPOINT', 'http', 'https').required(needed('S3_ENDPOINT')),
+  S3_BUCKET: string()
+    .required(needed('S3_BUCKET'))
+    .matches(/^\w[\w.-]+$/, "S3_BUCKET must be a bucket's name"),
+  S3_ACCESS_KEY_ID: string().required(needed('S3_ACCESS_KEY_ID')),
+  S3_SECRET_ACCESS_KEY: string().required(needed('S3_SECRET_ACCESS_KEY')),
+  S3_REGION: string().default('us-east-1'),
+});
+
+export function s3Store(settings: InferType<typeof s3Settings>): FileStore {
+  const bucket = `${settings.S3_ENDPOINT.replace(/\/+$/, '')}/${settings.S3_BUCKET}`;
+  const client = new AwsClient({
+    accessKeyId: settings.S3_ACCESS_KEY_ID,
+    secretAccessKey: settings.S3_SECRET_ACCESS_KEY,
+    region: settings.S3_REGION,
+    service: 's3',
+    retries: 2,
+  });
+
+  async function call(method: 'GET' | 'PUT' | 'DELETE', id: string, body?: Blob): Promise<Response> {
+    // Only the wait for an answer is limited: a download then goes at the pace of whoever reads it.
+    const waiting = new AbortController();
+    const timer = setTimeout(() => waiting.abort(), body ? MINUTE : 15 * SECOND);
+    try {
+      const { signal } = waiting;
+      const response = await client.fetch(`${bucket}/${id}`, { method, body, signal, redirect: 'manual' });
+      if (response.ok || (method === 'DELETE' && response.status === 404)) return response;
+      const code = /<Code>(\w+)</.exec(await response.text())?.[1] ?? '';
+      throw new Error(`S3 answered ${method} ${id} with ${response.status} ${code}`);
+    } catch (error) {
+      throw new Outage('store', error);
+    } finally {
+      clearTimeout(timer);
+    }
+  }
+
+  return {
+    async put(id, localPath) {
+      await (await call('PUT', id, await openAsBlob(localPath))).body?.cancel();
+      await rm(localPath);
+    },
+    open: async (id) => Readable.fromWeb((await call('GET', id)).body as ReadableStream),
+    delete: async (id) => (await call('DELETE', id)).body?.cancel(),
+  };
+}
