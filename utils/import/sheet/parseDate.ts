@@ -1,0 +1,127 @@
+import { addDays, daysBetween, dayToMs } from '../../time/days';
+import type { EventDays } from '../../time/eventDays';
+import { isDay } from '../../time/parse';
+import type { DateOrder } from './fields';
+
+const MONTHS = [
+  'january janvier januar janner enero',
+  'february fevrier februar febrero',
+  'march mars marz maerz mrz marzo',
+  'april avril abril',
+  'may mai mayo',
+  'june juin juni junio',
+  'july juillet juli julio',
+  'august aout agosto',
+  'september septembre septiembre setiembre',
+  'october octobre oktober octubre',
+  'november novembre noviembre',
+  'december decembre dezember diciembre',
+];
+
+const WEEKDAYS = [
+  'sunday dimanche sonntag domingo',
+  'monday lundi montag lunes',
+  'tuesday mardi dienstag martes',
+  'wednesday weds mercredi mittwoch miercoles',
+  'thursday jeudi donnerstag jueves',
+  'friday vendredi freitag viernes',
+  'saturday samedi samstag sonnabend sabado',
+];
+
+/** Every abbreviation that fits only one of the names. */
+function byAbbreviation(lists: string[], shortest: number): Map<string, number> {
+  const found = new Map<string, number>();
+  lists.forEach((names, index) => {
+    for (const name of names.split(' ')) {
+      for (let length = shortest; length <= name.length; length++) {
+        const start = name.slice(0, length);
+        found.set(start, (found.get(start) ?? index) === index ? index : -1);
+      }
+    }
+  });
+  return new Map([...found].filter(([, index]) => index >= 0));
+}
+
+const MONTH_OF = byAbbreviation(MONTHS, 3);
+const WEEKDAY_OF = byAbbreviation(WEEKDAYS, 2).set('di', 2).set('do', 4);
+const FILLERS = new Set(['st', 'nd', 'rd', 'th', 'er', 'of', 'the', 'de', 'del', 'le', 'den', 'am', 'el']);
+const DAY_WORD = /^(?:day|jour|tag|dia) ?(\d\d?)$/;
+
+/** The day that a date cell means under each order; null where it is impossible. */
+export type DateReadings = Record<DateOrder, string | null>;
+
+const either = (day: string | null): DateReadings => ({ 'day-first': day, 'month-first': day });
+const weekdayOf = (day: string) => new Date(dayToMs(day)).getUTCDay();
+const pad = (part: number | string) => String(part).padStart(2, '0');
+
+function toDay(year: string | undefined, month: number | string, date: string, event: EventDays) {
+  const inYear = (fullYear: number | string) => `${fullYear}-${pad(month)}-${pad(date)}`;
+  const eventYear = Number(event.firstDay.slice(0, 4));
+  const years = year ? [year.length === 2 ? `20${year}` : year] : [eventYear, eventYear + 1, eventYear - 1];
+  const distance = (day: string) => Math.abs(daysBetween(event.firstDay, day));
+  const days = years.map(inYear).filter(isDay);
+  return days.sort((a, b) => distance(a) - distance(b))[0] ?? null;
+}
+
+/** The event's one day that passes the test. */
+function onlyDay(event: EventDays, test: (day: string, index: number) => boolean): string | null {
+  const length = Math.min(daysBetween(event.firstDay, event.lastDay) + 1, 62);
+  const days = Array.from({ length }, (_, index) => addDays(event.firstDay, index)).filter(test);
+  return days.length === 1 ? (days[0] ?? null) : null;
+}
+
+function readNumbers(numbers: string[], weekday: number | undefined, event: EventDays): DateReadings | null {
+  const [first, second, third] = numbers;
+  if (first && second) {
+    if (first.length === 4) return third ? either(toDay(first, second, third, event)) : null;
+    const dayFirst = toDay(third, second, first, event);
+    const monthFirst = toDay(third, first, second, event);
+    const fitting = [dayFirst, monthFirst].filter((day) => day && weekdayOf(day) === weekday);
+    if (fitting.length !== 1 || dayFirst === monthFirst)
+      return { 'day-first': dayFirst, 'month-first': monthFirst };
+    return fitting[0] === dayFirst
+      ? { 'day-first': dayFirst, 'month-first': null }
+      : { 'day-first': null, 'month-first': monthFirst };
+  }
+  if (first?.length === 8) return either(toDay(first.slice(0, 4), first.slice(4, 6), first.slice(6), event));
+  // A date that lost its format shows as Excel's day number.
+  if (first?.length === 5) return either(addDays('1899-12-30', Number(first)));
+  const isDate = (day: string) => !first || Number(day.slice(8)) === Number(first);
+  if (weekday !== undefined)
+    return either(onlyDay(event, (day) => weekdayOf(day) === weekday && isDate(day)));
+  return first ? either(onlyDay(event, (day, index) => isDate(day) || index + 1 === Number(first))) : null;
+}
+
+/** `text` has been through `plainText`. Null when it is not written like a date at all. */
+export function parseDate(text: string, event: EventDays): DateReadings | null {
+  const nth = DAY_WORD.exec(text);
+  if (nth) return either(addDays(event.firstDay, Number(nth[1]) - 1));
+  if (/[^a-z0-9 ,./()'年月日-]/.test(text)) return null;
+
+  const numbers: string[] = text.match(/\d+/g) ?? [];
+  const words = (text.match(/[a-z]+/g) ?? []).filter((word) => !FILLERS.has(word));
+  // "mar" is Tuesday before another month or a whole date, and otherwise March.
+  const monthWord = numbers.length < 3 ? [...words].reverse().find((word) => MONTH_OF.has(word)) : undefined;
+  if (monthWord) words.splice(words.lastIndexOf(monthWord), 1);
+  const weekday = WEEKDAY_OF.get(words[0] ?? '');
+  if (numbers.length > 3 || words.length > (weekday === undefined ? 0 : 1)) return null;
+  if (!monthWord) return readNumbers(numbers, weekday, event);
+
+  const [date, year] = numbers[0]?.length === 4 ? [numbers[1], numbers[0]] : numbers;
+  return date ? either(toDay(year, (MONTH_OF.get(monthWord) ?? 0) + 1, date, event)) : null;
+}
+
+/** The date in a heading such as "Day 2 – Sunday 13 June: conference". A range of dates is none. */
+export function parseHeadingDate(text: string, event: EventDays): DateReadings | null {
+  const bare = text.replace(/^[^a-z0-9]+|[^a-z0-9]+$/g, '');
+  const parts = bare.split(/ - |[:|·•()]|, (?=[a-z]{4})/).map((part) => part.trim());
+  if (parts.some((part) => /^\d{1,2}$/.test(part))) return null;
+  const counted = /^((?:day|jour|tag|dia) ?\d\d?)\b[ ,]*(.*)/.exec(bare);
+  const candidates = [bare, ...parts, counted?.[2] ?? '', counted?.[1] ?? ''].filter((part) =>
+    /[a-z./-]/.test(part),
+  );
+  const isCounted = (part: string) => Number(DAY_WORD.test(part));
+  candidates.sort((a, b) => isCounted(a) - isCounted(b));
+  const dates = candidates.flatMap((part) => parseDate(part, event) ?? []);
+  return dates.find((date) => date['day-first'] ?? date['month-first']) ?? dates[0] ?? null;
+}

@@ -1,0 +1,83 @@
+import Papa from 'papaparse';
+import { Refusal } from '../../model/errors';
+import { MAX_ROWS, tooManyMoments, type Pace } from '../reading';
+import { headerScore } from './headerWords';
+import { looksLikeTime } from './parseWhen';
+import { MAX_COLUMNS, tidyCell, type Table, type TableRow } from './table';
+
+const SEPARATORS = ['\t', ';', ',', '|'];
+const SAMPLE_LENGTH = 20_000;
+const ROWS_PER_PASS = 2_000;
+/** As many as a worksheet has. */
+const MAX_LINES = 2 ** 20;
+const MAX_STRAY_QUOTES = 100;
+
+/** The separator that uncovers known headers and times. Counting separators fails on cells full of commas. */
+function findSeparator(text: string): string {
+  const sample = text.slice(0, SAMPLE_LENGTH);
+  const scored = SEPARATORS.map((delimiter) => {
+    const rows = Papa.parse<string[]>(sample, { delimiter, newline: '\n', preview: 100 })
+      .data.filter((cells) => cells.length > 1)
+      .map((cells) => cells.slice(0, MAX_COLUMNS).map(tidyCell));
+    const timed = rows.filter((cells) => cells.some(looksLikeTime)).length;
+    return { delimiter, score: Math.max(0, ...rows.map(headerScore)) * 20 + timed + rows.length / 100 };
+  });
+  const { delimiter } = scored.reduce((best, next) => (next.score > best.score ? next : best));
+  // Typed by hand as `a, "b, c"`: the quotes count only when the space is part of the separator.
+  const spaced = `${delimiter} `;
+  const header = sample.slice(0, sample.indexOf('\n'));
+  const isSpaced = header.includes(spaced) && header.split(spaced).length === header.split(delimiter).length;
+  return isSpaced && sample.includes(`${spaced}"`) ? spaced : delimiter;
+}
+
+function countLines(text: string, from: number, to: number): number {
+  let lines = 0;
+  for (let at = from; at < to; at++) if (text.charCodeAt(at) === 10) lines++;
+  return lines;
+}
+
+/** CSV, TSV or pasted cells, with `\n` for every line break. */
+export async function readDelimited(text: string, pace: Pace): Promise<Table> {
+  const declared = /^"?sep=(.)"?[,;\t]*\n/i.exec(text);
+  const delimiter = declared?.[1] ?? findSeparator(text);
+  const rows: TableRow[] = [];
+  let at = declared?.[0].length ?? 0;
+  let line = declared ? 2 : 1;
+  let strayQuotes = 0;
+
+  function take(cells: string[], end: number, broken?: boolean): void {
+    const tidied = cells.slice(0, MAX_COLUMNS).map(tidyCell);
+    if (tidied.some(Boolean)) rows.push({ line, cells: tidied, broken });
+    line += countLines(text, at, end);
+    at = end;
+  }
+
+  /** A stray quote would swallow the lines below, so its own line is split as it stands. */
+  function takeUnquoted(): void {
+    if (++strayQuotes > MAX_STRAY_QUOTES)
+      throw new Refusal('invalid', `Line ${line} and many before it have a misplaced quotation mark (")`);
+    const end = text.indexOf('\n', at) + 1 || text.length;
+    const cells = text.slice(at, end).split(delimiter, MAX_COLUMNS);
+    const isOpen = (cell: string) => cell.split('"').length % 2 === 0;
+    take(cells, end, cells.some(isOpen));
+  }
+
+  while (at < text.length) {
+    const start = at;
+    let taken = 0;
+    Papa.parse<string[]>(text.slice(start), {
+      delimiter,
+      newline: '\n',
+      fastMode: false,
+      step({ data, errors, meta }, parser) {
+        if (errors.length > 0) takeUnquoted();
+        else take(data, start + meta.cursor);
+        if (errors.length > 0 || ++taken === ROWS_PER_PASS) parser.abort();
+      },
+    });
+    if (at === start) break;
+    if (rows.length > MAX_ROWS || line > MAX_LINES + 1) throw tooManyMoments();
+    await pace(at / text.length);
+  }
+  return { worksheet: null, rows };
+}
