@@ -26,7 +26,16 @@ async function run([command, ...rest]: string[]): Promise<void> {
   await (await import('./commands/serve')).serve(process.env);
 }
 
+/** The message, and below it the first cause, which is the system's own. */
+function explain(error: unknown): string {
+  if (!(error instanceof Error)) return String(error);
+  let root = error;
+  while (root.cause instanceof Error) root = root.cause;
+  const detail = root.message || (root as NodeJS.ErrnoException).code;
+  return root === error ? error.message : `${error.message}\n${detail}`;
+}
+
 run(process.argv.slice(2)).catch((error: unknown) => {
-  console.error(error instanceof Error ? error.message : error);
+  console.error(explain(error));
   process.exitCode = 1;
 });

@@ -68,6 +68,7 @@ export async function startServer({
     await closeApp(app);
     mail.stopRetrying();
     await jobs.stop();
+    await mail.close();
     for (const close of closers) await close();
     await bus.close();
     await database.close();

@@ -3,7 +3,8 @@ import { Refusal } from '../../utils/model/errors';
 import { HOUR, MINUTE } from '../../utils/time/days';
 import type { Context } from '../context';
 import { endOtherSessions, startSession, type Session } from './sessions';
-import { strike, wouldExceed } from './strikes';
+import { mayUseMagicLink, notInvited } from './signUp';
+import { strikeWithinCaps } from './strikes';
 import { hashToken, randomToken } from './tokens';
 import { findUserByEmail, insertUser, updateUser, type UserRow } from './users';
 
@@ -30,8 +31,9 @@ export async function sendMagicLink(
     { key: `link ${email} ${address}`, max: 10, window: HOUR },
     { key: `link from ${address}`, max: 500, window: HOUR },
   ];
-  if (await wouldExceed(context, caps)) return false;
-  await strike(context, caps);
+  if (!(await strikeWithinCaps(context, caps))) return false;
+  // The caller learns nothing about who has an account or an invitation.
+  if (!(await mayUseMagicLink(context, context.db, email))) return true;
 
   const token = randomToken();
   await context.db
@@ -64,6 +66,7 @@ export async function spendMagicLink(
       throw new Refusal('wrong_credentials', 'This link has expired or was already used. Ask for a new one.');
     }
     const { email } = link;
+    if (!(await mayUseMagicLink(context, trx, email))) throw notInvited();
     const displayName = email.slice(0, email.indexOf('@')).slice(0, 80);
     await insertUser(trx, { email, displayName, passwordHash: null, emailProven: 1 }, now);
     const known = (await findUserByEmail(trx, email)) as UserRow;

@@ -4,6 +4,7 @@ import { DAY } from '../../utils/time/days';
 import type { Context } from '../context';
 import { inChunks } from '../database/inChunks';
 import type { Db } from '../database/tables';
+import { asOutage } from '../Outage';
 import { hashToken, randomToken } from './tokens';
 
 /** A sign-in that is not used for this long ends. */
@@ -41,8 +42,13 @@ export async function findSession(
     .executeTakeFirst();
   if (!row || now() - row.usedAt > SESSION_IDLE_LIMIT) return undefined;
   // Once a day is exact enough, and keeps reads from writing.
-  if (now() - row.usedAt > DAY)
-    await db.updateTable('sessions').set({ usedAt: now() }).where('tokenHash', '=', tokenHash).execute();
+  if (now() - row.usedAt > DAY) {
+    const touch = db.updateTable('sessions').set({ usedAt: now() }).where('tokenHash', '=', tokenHash);
+    // With a full disk the book can still be read.
+    await touch.execute().catch((error: unknown) => {
+      if (!asOutage(error)) throw error;
+    });
+  }
   return { tokenHash, userId: row.userId };
 }
 

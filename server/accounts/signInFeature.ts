@@ -1,19 +1,15 @@
 import { hash, verify } from '@node-rs/argon2';
-import {
-  magicLinkSchema,
-  magicLinkUseSchema,
-  signInSchema,
-  signUpSchema,
-} from '../../utils/model/accountSchemas';
+import { magicLinkSchema, magicLinkUseSchema, signInSchema } from '../../utils/model/accountSchemas';
 import { Refusal } from '../../utils/model/errors';
 import { MINUTE } from '../../utils/time/days';
 import type { Feature } from '../context';
 import { acceptInvitationsTo } from '../people/joining';
 import { sendMagicLink, spendMagicLink } from './magicLinks';
 import { bearerToken, findSession, SESSION_IDLE_LIMIT, startSession } from './sessions';
+import { signUp, signUpRequestSchema } from './signUp';
 import { limitGuesses } from './strikes';
 import { randomToken } from './tokens';
-import { findUserByEmail, insertUser, toUser } from './users';
+import { findUserByEmail, toUser } from './users';
 
 export const signInFeature: Feature = (api, context) => {
   const { db, now } = context;
@@ -22,17 +18,10 @@ export const signInFeature: Feature = (api, context) => {
 
   api.open(
     'POST /api/auth/sign-up',
-    { summary: 'Create an account', body: signUpSchema },
+    { summary: 'Create an account', body: signUpRequestSchema },
     async ({ body, request }) => {
-      const { email, displayName } = body;
-      const user = await insertUser(
-        db,
-        { email, displayName, passwordHash: await hash(body.password), emailProven: 0 },
-        now(),
-      );
-      if (!user)
-        throw new Refusal('email_taken', 'This address already has an account. Sign in instead.', 'email');
-      await sendMagicLink(context, { email, purpose: 'prove', address: request.ip });
+      const user = await signUp(context, body, request.ip);
+      await sendMagicLink(context, { email: user.email, purpose: 'prove', address: request.ip });
       return { token: await startSession(db, user.id, now()), user: toUser(user) };
     },
   );

@@ -11,8 +11,10 @@ export interface Cap {
   window: number;
 }
 
+type Ledger = Pick<Context, 'db' | 'now' | 'settings'>;
+
 /** Whether `amount` more strikes would pass any of the caps. They are counted in the database, for all processes. */
-export async function wouldExceed({ db, now, settings }: Context, caps: Cap[], amount = 1): Promise<boolean> {
+export async function wouldExceed({ db, now, settings }: Ledger, caps: Cap[], amount = 1): Promise<boolean> {
   if (settings.RATE_LIMIT === 'off') return false;
   const counts = await db
     .selectFrom('strikes')
@@ -30,8 +32,9 @@ export async function wouldExceed({ db, now, settings }: Context, caps: Cap[], a
   );
 }
 
-export async function strike({ db, now, settings }: Context, caps: Cap[], amount = 1): Promise<void> {
-  if (settings.RATE_LIMIT === 'off' || amount === 0) return;
+/** Gives the ids of the strikes. */
+export async function strike({ db, now, settings }: Ledger, caps: Cap[], amount = 1): Promise<string[]> {
+  if (settings.RATE_LIMIT === 'off' || amount === 0) return [];
   const rows = caps.flatMap(({ key, window }) =>
     Array.from({ length: amount }, () => ({
       id: randomUUID(),
@@ -40,6 +43,18 @@ export async function strike({ db, now, settings }: Context, caps: Cap[], amount
     })),
   );
   await db.insertInto('strikes').values(rows).execute();
+  return rows.map(({ id }) => id);
+}
+
+/** Checks and strikes in one step, so that requests that arrive together cannot all pass. Null past a cap. */
+export async function strikeWithinCaps(context: Context, caps: Cap[], amount = 1): Promise<string[] | null> {
+  if (context.settings.RATE_LIMIT === 'off') return [];
+  // A flood of refusals takes no lock.
+  if (await wouldExceed(context, caps, amount)) return null;
+  return context.database.exclusively(async (db) => {
+    const ledger = { ...context, db };
+    return (await wouldExceed(ledger, caps, amount)) ? null : strike(ledger, caps, amount);
+  });
 }
 
 const oneGuessAtATime = keyedQueue();
@@ -55,23 +70,29 @@ export function limitGuesses<T>(
   guess: () => Promise<T>,
 ): Promise<T> {
   const window = 15 * MINUTE;
-  const caps = [
+  const ofAccount = [
     { key: `guess ${account} ${address}`, max: 10, window },
     { key: `guess ${account}`, max: 100, window },
-    { key: `guess from ${address}`, max: 300, window },
   ];
+  const ofAddress = [{ key: `guess from ${address}`, max: 300, window }];
   return oneGuessAtATime(account, async () => {
-    if (await wouldExceed(context, caps)) {
+    // Struck in advance and taken back if right, because other processes are counting too.
+    const struck = !(await wouldExceed(context, ofAddress)) && (await strikeWithinCaps(context, ofAccount));
+    if (!struck) {
       throw new Refusal(
         'too_often',
         'Too many wrong tries (the limit is 10 in 15 minutes). Wait, or use an e-mailed link.',
       );
     }
+    let wrong = false;
     try {
       return await guess();
     } catch (error) {
-      if (isRefusal(error, 'wrong_credentials', 'not_found', 'invalid')) await strike(context, caps);
+      wrong = isRefusal(error, 'wrong_credentials', 'not_found', 'invalid');
       throw error;
+    } finally {
+      if (wrong) await strike(context, ofAddress);
+      else if (struck.length > 0) await context.db.deleteFrom('strikes').where('id', 'in', struck).execute();
     }
   });
 }

@@ -1,4 +1,6 @@
+import { join } from 'node:path';
 import type { SelectQueryBuilder } from 'kysely';
+import { Outage } from '../Outage';
 import type { Settings } from '../settings';
 import { migrate } from './migrate';
 import type { Db, Tables } from './tables';
@@ -15,6 +17,8 @@ export interface ChannelListener {
   reconnected(): void;
 }
 
+export type Row = Record<string, string | number | null>;
+
 /** Everything that differs between SQLite and PostgreSQL. */
 export interface Database {
   engine: 'sqlite' | 'postgres';
@@ -22,6 +26,8 @@ export interface Database {
   transaction<T>(work: (trx: Db) => Promise<T>): Promise<T>;
   /** A transaction that no other process's `exclusively` overlaps. */
   exclusively<T>(work: (trx: Db) => Promise<T>): Promise<T>;
+  /** Reads one state of the whole database, a few rows at a time, while other processes go on writing. */
+  snapshot<T>(work: (trx: Db, rowsOf: (table: string) => AsyncIterable<Row>) => Promise<T>): Promise<T>;
   /** Makes a query pass over rows that another process is claiming. */
   claiming<T extends keyof Tables, Row>(
     query: SelectQueryBuilder<Tables, T, Row>,
@@ -31,18 +37,27 @@ export interface Database {
   close(): Promise<void>;
 }
 
-export async function openDatabase(
-  settings: Pick<Settings, 'DATABASE_URL' | 'DATA_DIR'>,
+type Location = Pick<Settings, 'DATABASE_URL' | 'DATA_DIR'>;
+
+export const sqliteFile = (dataDir: string): string => join(dataDir, 'book.sqlite');
+
+/** The database as it is, without migrating it. */
+export const connectDatabase = async (
+  settings: Location,
   onError: (error: unknown) => void,
-): Promise<Database> {
-  const database = settings.DATABASE_URL
+): Promise<Database> =>
+  settings.DATABASE_URL
     ? (await import('./postgres')).openPostgres(settings.DATABASE_URL, onError)
-    : (await import('./sqlite')).openSqlite(settings.DATA_DIR);
+    : (await import('./sqlite')).openSqlite(sqliteFile(settings.DATA_DIR));
+
+export async function openDatabase(settings: Location, onError: (error: unknown) => void): Promise<Database> {
+  const database = await connectDatabase(settings, onError);
   try {
-    await migrate(database);
+    await database.exclusively((trx) => migrate(trx));
   } catch (error) {
     await database.close();
-    throw error;
+    if (!(error instanceof Outage)) throw error;
+    throw new Error('Cannot open the database that DATABASE_URL names.', { cause: error.cause });
   }
   return database;
 }

@@ -1,57 +1,69 @@
-import { Kysely, PostgresDialect, sql } from 'kysely';
+import { Kysely, PostgresDialect, sql, type PostgresPool, type PostgresPoolClient } from 'kysely';
 import pg from 'pg';
-import { backoff } from '../../utils/backoff';
-import type { Channel, ChannelListener, Database } from './openDatabase';
-import type { Tables } from './tables';
+import { SECOND } from '../../utils/time/days';
+import { Outage } from '../Outage';
+import type { Database, Row } from './openDatabase';
+import { postgresChannel } from './postgresChannel';
+import type { Db, Tables } from './tables';
 
-const CHANNEL = 'production_book';
-const MIGRATION_LOCK = 0x626f6f6b;
+const EXCLUSIVE_LOCK = 0x626f6f6b;
+const DISK_FULL = '53100';
+/** The classes for a lost connection, a lack of resources, a shutdown and I/O; a standby; a timed-out session. */
+const NOT_WORKING = /^(08|53|57|58|25006|25P03)/;
 
 // Every bigint here is a time, a size or a count, all far below 2^53.
 pg.types.setTypeParser(pg.types.builtins.INT8, Number);
 pg.types.setTypeParser(pg.types.builtins.NUMERIC, Number);
 
-async function listen(config: pg.ClientConfig, pool: pg.Pool, listener: ChannelListener): Promise<Channel> {
-  let client: pg.Client;
-  let retry: NodeJS.Timeout | undefined;
-  let closed = false;
-  let failures = 0;
-
-  async function connect(): Promise<void> {
-    client = new pg.Client(config);
-    // Every failure also ends the connection, and that is where it is dealt with.
-    client.on('error', () => undefined);
-    client.on('notification', ({ payload }) => payload && listener.hear(payload));
-    client.once('end', () => {
-      if (closed) return;
-      retry = setTimeout(
-        () => connect().then(listener.reconnected, () => undefined),
-        backoff(failures++, 200, 3000),
-      );
+/** Tells a database that is not working from a statement that it refused, and drops the connection. */
+const reportingOutages = (pool: pg.Pool): PostgresPool => ({
+  async connect() {
+    const client = await pool.connect().catch((error: unknown) => {
+      throw new Outage('database', error);
     });
-    await client.connect();
-    await client.query(`listen ${CHANNEL}`);
-    failures = 0;
-  }
+    let outage: Outage | undefined;
+    async function query(text: string, values: unknown[]) {
+      // After a statement that timed out, the rollback would only wait behind it.
+      if (outage) throw outage;
+      try {
+        return await client.query(text, values);
+      } catch (error) {
+        const code = error instanceof pg.DatabaseError ? String(error.code) : undefined;
+        if (code && !NOT_WORKING.test(code)) throw error;
+        throw (outage = new Outage(code === DISK_FULL ? 'disk' : 'database', error));
+      }
+    }
+    const release = (discard?: boolean) => client.release(discard || outage !== undefined);
+    return { query, release } as unknown as PostgresPoolClient;
+  },
+  end: () => pool.end(),
+});
 
-  await connect();
-  return {
-    send: async (payload) => void (await pool.query('select pg_notify($1, $2)', [CHANNEL, payload])),
-    close: async () => {
-      closed = true;
-      clearTimeout(retry);
-      await client.end();
-    },
-  };
+async function* rowsOf(trx: Db, table: string): AsyncGenerator<Row> {
+  await sql`declare reading no scroll cursor for select * from ${sql.id(table)}`.execute(trx);
+  for (;;) {
+    const { rows } = await sql<Row>`fetch 200 from reading`.execute(trx);
+    if (rows.length === 0) break;
+    yield* rows;
+  }
+  await sql`close reading`.execute(trx);
 }
 
 export function openPostgres(connectionString: string, onError: (error: unknown) => void): Database {
-  const config = { connectionString, connectionTimeoutMillis: 10_000, keepAlive: true };
+  const config: pg.ClientConfig = {
+    connectionString,
+    connectionTimeoutMillis: 10 * SECOND,
+    query_timeout: 60 * SECOND,
+    // A machine that vanishes in the middle of a write would otherwise keep its event locked for hours.
+    idle_in_transaction_session_timeout: 30 * SECOND,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: 10 * SECOND,
+  };
   const pool = new pg.Pool({ ...config, max: 16 });
   // Without these, a restart of the database would end the process.
   pool.on('error', onError);
   pool.on('connect', (client) => client.on('error', () => undefined));
-  const db = new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) });
+  const db = new Kysely<Tables>({ dialect: new PostgresDialect({ pool: reportingOutages(pool) }) });
 
   return {
     engine: 'postgres',
@@ -59,12 +71,21 @@ export function openPostgres(connectionString: string, onError: (error: unknown)
     transaction: (work) => db.transaction().execute(work),
     exclusively: (work) =>
       db.transaction().execute(async (trx) => {
-        await sql`select pg_advisory_xact_lock(${MIGRATION_LOCK})`.execute(trx);
+        await sql`select pg_advisory_xact_lock(${EXCLUSIVE_LOCK})`.execute(trx);
         return work(trx);
       }),
+    snapshot: (work) =>
+      db
+        .transaction()
+        .setIsolationLevel('repeatable read')
+        .setAccessMode('read only')
+        .execute(async (trx) => {
+          await sql`set local idle_in_transaction_session_timeout = 0`.execute(trx);
+          return work(trx, (table) => rowsOf(trx, table));
+        }),
     claiming: (query) => query.forUpdate().skipLocked(),
     isDuplicateKey: (error) => error instanceof pg.DatabaseError && error.code === '23505',
-    openChannel: (listener) => listen(config, pool, listener),
+    openChannel: (listener) => postgresChannel(config, pool, listener),
     close: () => db.destroy(),
   };
 }

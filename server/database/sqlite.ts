@@ -1,9 +1,9 @@
 import { mkdirSync } from 'node:fs';
-import { join } from 'node:path';
+import { dirname } from 'node:path';
 import Sqlite from 'better-sqlite3';
-import { CompiledQuery, Kysely, SqliteDialect, type Driver } from 'kysely';
+import { CompiledQuery, Kysely, sql, SqliteDialect, type Driver } from 'kysely';
 import { LRUCache } from 'lru-cache';
-import type { Database } from './openDatabase';
+import type { Database, Row } from './openDatabase';
 import type { Db, Tables } from './tables';
 
 /** A transaction that reads first and writes later would otherwise fail at once when another process writes. */
@@ -17,29 +17,45 @@ class ImmediateDialect extends SqliteDialect {
   }
 }
 
-export function openSqlite(dataDir: string): Database {
-  mkdirSync(dataDir, { recursive: true, mode: 0o700 });
-  const file = new Sqlite(join(dataDir, 'book.sqlite'), { timeout: 10_000 });
+export function openSqlite(path: string): Database {
+  mkdirSync(dirname(path), { recursive: true, mode: 0o700 });
+  const file = new Sqlite(path, { timeout: 10_000 });
   file.pragma('journal_mode = WAL');
   file.pragma('synchronous = FULL');
   file.pragma('foreign_keys = ON');
 
   const statements = new LRUCache<string, Sqlite.Statement>({
     max: 200,
-    memoMethod: (sql) => file.prepare(sql),
+    memoMethod: (text) => file.prepare(text),
   });
   const db = new Kysely<Tables>({
     dialect: new ImmediateDialect({
-      database: { prepare: (sql) => statements.memo(sql), close: () => file.close() },
+      database: {
+        prepare: (text) => statements.memo(text),
+        close: () => file.close(),
+        // A full disk ends the transaction by itself. A rollback after that would hide the cause.
+        get inTransaction() {
+          return file.inTransaction;
+        },
+      },
     }),
   });
   const transaction = <T>(work: (trx: Db) => Promise<T>) => db.transaction().execute(work);
+
+  async function* rowsOf(table: string): AsyncGenerator<Row> {
+    yield* file.prepare<[], Row>(`select * from "${table}"`).iterate();
+  }
 
   return {
     engine: 'sqlite',
     db,
     transaction,
     exclusively: transaction,
+    snapshot: (work) =>
+      db.connection().execute(async (connection) => {
+        await sql`begin deferred`.execute(connection);
+        return work(connection, rowsOf).finally(() => sql`rollback`.execute(connection));
+      }),
     claiming: (query) => query,
     isDuplicateKey: (error) =>
       error instanceof Sqlite.SqliteError && /^SQLITE_CONSTRAINT_(UNIQUE|PRIMARYKEY)$/.test(error.code),

@@ -3,7 +3,7 @@ import { mkdir, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import type { FastifyRequest } from 'fastify';
 import type { AnyObjectSchema, InferType } from 'yup';
-import { Refusal } from '../../utils/model/errors';
+import { isRefusal, Refusal } from '../../utils/model/errors';
 import { parseInput } from '../../utils/model/parseInput';
 import type { EventInfo } from '../../utils/model/records';
 import { HOUR, MINUTE } from '../../utils/time/days';
@@ -11,10 +11,13 @@ import { inChunks } from '../database/inChunks';
 import type { Db, Tables } from '../database/tables';
 import type { Job, Jobs } from '../jobs/Jobs';
 import type { Settings } from '../settings';
+import { deletionsAreHeld } from './deletionHold';
 import type { FileStore } from './FileStore';
 import { readUpload } from './readUpload';
 
 const LINK_LIFETIME = 5 * MINUTE;
+
+export const incomingFolder = (settings: Settings): string => join(settings.DATA_DIR, 'incoming');
 
 export type StoredFile = Tables['files'];
 
@@ -44,8 +47,12 @@ export class Files {
     readonly store: FileStore,
     private readonly needs: { db: Db; jobs: Jobs; settings: Settings; secret: string; now(): number },
   ) {
-    this.incomingFolder = join(needs.settings.DATA_DIR, 'incoming');
-    this.sweep = needs.jobs.define('delete-files', (ids: string[]) => this.deleteUnlessKept(ids));
+    this.incomingFolder = incomingFolder(needs.settings);
+    this.sweep = needs.jobs.define('delete-files', async (ids: string[]) => {
+      const { db, now } = needs;
+      if (await deletionsAreHeld(db, now())) await this.sweep.add(db, ids, { runAt: now() + 5 * MINUTE });
+      else await this.deleteUnlessKept(ids);
+    });
   }
 
   /** Reads an upload, checks its size, type and fields, stores it, and hands it to `save`. */
@@ -57,7 +64,7 @@ export class Files {
     const { db, now } = this.needs;
     const id = randomUUID();
     const path = join(this.incomingFolder, id);
-    let stored = false;
+    let settled = false;
     try {
       await mkdir(this.incomingFolder, { recursive: true, mode: 0o700 });
       const { fields: sent, ...upload } = await readUpload(request, path);
@@ -66,18 +73,25 @@ export class Files {
 
       // If this process dies from here on, the job finds the orphan.
       await this.sweep.add(db, [id], { key: id, runAt: now() + HOUR });
-      stored = true;
       await this.store.put(id, path);
       const file = { id, eventId: event?.id ?? null, ...upload };
       const keep = async (trx: Db) => {
         await trx.insertInto('files').values(file).execute();
         await this.sweep.cancel(trx, id);
       };
-      return await save({ file, fields, keep });
+      try {
+        const saved = await save({ file, fields, keep });
+        settled = true;
+        return saved;
+      } catch (error) {
+        // After any other failure the commit may yet turn out to have happened, so the job decides.
+        settled = isRefusal(error);
+        throw error;
+      }
     } finally {
       await rm(path, { force: true });
       // Should this fail too, the job does it later.
-      if (stored) await this.deleteUnlessKept([id]).catch(() => undefined);
+      if (settled) await this.deleteUnlessKept([id]).catch(() => undefined);
     }
   }
 

@@ -1,9 +1,11 @@
 import { randomUUID } from 'node:crypto';
+import { setTimeout as sleep } from 'node:timers/promises';
 import type { FastifyBaseLogger } from 'fastify';
 import { backoff } from '../../utils/backoff';
 import { MINUTE, SECOND } from '../../utils/time/days';
 import type { Database } from '../database/openDatabase';
 import type { Db, Tables } from '../database/tables';
+import { asOutage } from '../Outage';
 
 const AT_ONCE = 32;
 /** A job that its process did not finish within this time is taken to have died with it. */
@@ -29,6 +31,7 @@ export class Jobs {
   private readonly timers: NodeJS.Timeout[] = [];
   private soon: NodeJS.Timeout | undefined;
   private started = false;
+  private inHand = 0;
 
   constructor(
     private readonly database: Database,
@@ -109,7 +112,7 @@ export class Jobs {
   }
 
   private async claim(): Promise<void> {
-    const room = AT_ONCE - this.running.size;
+    const room = AT_ONCE - this.inHand;
     if (room <= 0 || !this.started) return;
     const { db, claiming } = this.database;
     const now = this.now();
@@ -127,27 +130,42 @@ export class Jobs {
       .where('id', 'in', claiming(due))
       .returningAll()
       .execute();
-    for (const job of jobs) this.track(this.run(job));
+    this.inHand += jobs.length;
+    for (const job of jobs) this.track(this.run(job).finally(() => this.inHand--));
   }
 
   private async run(job: Tables['jobs']): Promise<void> {
     const { db } = this.database;
-    const release = db.updateTable('jobs').set({ lockedUntil: 0 }).where('id', '=', job.id);
+    // The lease tells this run's row from one that was cancelled and added anew, or taken over.
+    const mine = { id: job.id, lockedUntil: job.lockedUntil };
+    const release = db
+      .updateTable('jobs')
+      .set({ lockedUntil: 0 })
+      .where((eb) => eb.and(mine));
     try {
       await this.handlers.get(job.kind)?.(JSON.parse(job.payload) as never);
     } catch (err) {
       this.log.warn({ err, kind: job.kind, failures: job.failures + 1 }, 'job failed and will be retried');
       const runAt = this.now() + Math.round(backoff(job.failures, SECOND, 10 * MINUTE));
-      await release.set({ runAt, failures: job.failures + 1 }).execute();
+      await this.persist(() => release.set({ runAt, failures: job.failures + 1 }).execute());
       return;
     }
-    const done = await db
-      .deleteFrom('jobs')
-      .where('id', '=', job.id)
-      .where('version', '=', job.version)
-      .executeTakeFirst();
+    const finish = db.deleteFrom('jobs').where((eb) => eb.and({ ...mine, version: job.version }));
+    const done = await this.persist(() => finish.executeTakeFirst());
     // It was added again while it ran, so it runs again.
-    if (done.numDeletedRows === 0n) await release.set({ failures: 0 }).execute();
+    if (done.numDeletedRows === 0n) await this.persist(() => release.set({ failures: 0 }).execute());
     this.wake();
+  }
+
+  /** Waits out an outage to record that work was done, so that a restart of the database repeats none. */
+  async persist<T>(record: () => Promise<T>): Promise<T> {
+    for (let failures = 0; ; failures++) {
+      try {
+        return await record();
+      } catch (error) {
+        if (!this.started || !asOutage(error)) throw error;
+        await sleep(backoff(failures, 100, SECOND));
+      }
+    }
   }
 }

@@ -1,5 +1,8 @@
 import { randomUUID } from 'node:crypto';
+import { setTimeout as sleep } from 'node:timers/promises';
 import type { FastifyBaseLogger } from 'fastify';
+import { backoff } from '../../utils/backoff';
+import { SECOND } from '../../utils/time/days';
 import { inChunks } from '../database/inChunks';
 import type { Channel, Database } from '../database/openDatabase';
 
@@ -26,16 +29,13 @@ export class Bus {
   private readonly listeners = new Map<string, Listener[]>();
   private readonly unsent = new Set<string>();
   private channel: Channel | null = null;
-  private sending = false;
+  private sending: Promise<void> | undefined;
 
   constructor(private readonly log: FastifyBaseLogger) {}
 
   async connect(database: Database): Promise<void> {
     this.channel = await database.openChannel({
-      hear: (payload) => {
-        const [origin, ...notes] = JSON.parse(payload) as [string, ...[keyof Topics, object][]];
-        if (origin !== this.origin) for (const [topic, content] of notes) this.deliver(topic, content);
-      },
+      hear: (payload) => this.hear(payload),
       reconnected: () => this.deliver('missed', {}),
     });
   }
@@ -49,12 +49,13 @@ export class Bus {
     this.deliver(topic, payload);
     if (!this.channel) return;
     this.unsent.add(JSON.stringify([topic, payload]));
-    if (!this.sending) void this.flush();
+    this.sending ??= this.flush(this.channel);
   }
 
   async close(): Promise<void> {
     const { channel } = this;
     this.channel = null;
+    await this.sending;
     await channel?.close();
   }
 
@@ -66,18 +67,31 @@ export class Bus {
     }
   }
 
-  /** One NOTIFY at a time, so that a burst of writes shares a few. */
-  private async flush(): Promise<void> {
-    this.sending = true;
-    while (this.unsent.size > 0) {
+  private hear(payload: string): void {
+    try {
+      const [origin, ...notes] = JSON.parse(payload) as [string, ...[keyof Topics, object][]];
+      if (origin !== this.origin) for (const [topic, content] of notes) this.deliver(topic, content);
+    } catch (err) {
+      this.log.warn({ err }, 'ignored a notification that no server sent');
+    }
+  }
+
+  /** One NOTIFY at a time, so that a burst of writes shares a few. What fails is sent again. */
+  private async flush(channel: Channel): Promise<void> {
+    for (let failures = 0; this.unsent.size > 0;) {
       const notes = [...this.unsent];
       this.unsent.clear();
-      for (const chunk of inChunks(notes, NOTES_PER_NOTIFY)) {
-        await this.channel
-          ?.send(`["${this.origin}",${chunk.join(',')}]`)
-          .catch((err: unknown) => this.log.warn({ err }, 'could not wake other processes'));
+      try {
+        for (const chunk of inChunks(notes, NOTES_PER_NOTIFY))
+          await channel.send(`["${this.origin}",${chunk.join(',')}]`);
+        failures = 0;
+      } catch (err) {
+        this.log.warn({ err }, 'could not wake other processes');
+        if (!this.channel) break;
+        for (const note of notes) this.unsent.add(note);
+        await sleep(backoff(failures++, 100, SECOND));
       }
     }
-    this.sending = false;
+    this.sending = undefined;
   }
 }

@@ -40,9 +40,19 @@ export class Mailer {
     this.stopping.abort();
   }
 
+  async close(): Promise<void> {
+    (await this.transport)?.close();
+  }
+
   private async deliver({ to, subject, text, link }: Mail): Promise<void> {
     this.transport ??= import('nodemailer').then(({ createTransport }) =>
-      createTransport({ url: this.settings.SMTP_URL, connectionTimeout: 10_000, socketTimeout: 20_000 }),
+      // Pooled, because mail servers turn away 200 invitations that each open a connection.
+      createTransport({
+        url: this.settings.SMTP_URL,
+        pool: true,
+        connectionTimeout: 10_000,
+        socketTimeout: 20_000,
+      }),
     );
     const from =
       this.settings.MAIL_FROM ?? `Production Book <no-reply@${new URL(this.publicUrl()).hostname}>`;
@@ -53,7 +63,8 @@ export class Mailer {
         ).sendMail({ from, to: { name: '', address: to }, subject, text: `${text}\n\n${link}\n` });
         return;
       } catch (error) {
-        if (failures + 1 === TRIES || this.stopping.signal.aborted) throw error;
+        const refusedForGood = ((error as { responseCode?: number }).responseCode ?? 0) >= 500;
+        if (refusedForGood || failures + 1 === TRIES || this.stopping.signal.aborted) throw error;
         await sleep(backoff(failures, 2000, 60_000), undefined, { signal: this.stopping.signal });
       }
     }
