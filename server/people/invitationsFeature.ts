@@ -4,7 +4,7 @@ import { STARTING_PERMISSIONS } from '../../utils/access/startingPermissions';
 import { ROLE_LABELS, type GuestRole, type Membership } from '../../utils/model/people';
 import { DAY } from '../../utils/time/days';
 import { formatEventDates } from '../../utils/time/format';
-import { limitGuesses, strike, wouldExceed } from '../accounts/strikes';
+import { limitGuesses, strikeWithinCaps } from '../accounts/strikes';
 import { randomToken } from '../accounts/tokens';
 import { loadUser } from '../accounts/users';
 import type { Draft } from '../book/Draft';
@@ -57,14 +57,13 @@ export const invitationsFeature: Feature = (api, context) => {
     async (call) => {
       const emails = [...new Set(call.body.emails)];
       const caps = [{ key: `invitations ${call.userId}`, max: INVITATION_MAILS_A_DAY, window: DAY }];
-      if (await wouldExceed(context, caps, emails.length)) {
+      if (!(await strikeWithinCaps(context, caps, emails.length))) {
         throw new Refusal(
           'too_often',
           'An account can send 2,000 invitations a day. Share the invite code instead.',
         );
       }
       const members = await api.write(call, 'owner', (draft) => invite(draft, emails, call.body.role));
-      await strike(context, caps, emails.length);
 
       const { event } = call.book;
       return members.map((member) => {
