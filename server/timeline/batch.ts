@@ -1,4 +1,10 @@
 import { mixed, object, type InferType } from 'yup';
+import {
+  rememberedColumnSchema,
+  rememberedRowSchema,
+  sheetSchema,
+  type SheetInput,
+} from '../../utils/import/match/memory';
 import { isRefusal, Refusal, STALE_MESSAGE } from '../../utils/model/errors';
 import { id, list } from '../../utils/model/fields';
 import { LIMITS } from '../../utils/model/limits';
@@ -11,6 +17,7 @@ import type { Draft } from '../book/Draft';
 import { createRecord, deleteRecord, updateRecord } from '../sections/records';
 import { changeSchema, creationSchema } from '../sections/schemas';
 import type { Writer } from '../sections/SectionRules';
+import type { SheetUndo } from './sheets';
 
 const entries = (label: string) => list(label, mixed(), LIMITS.batchChanges);
 
@@ -19,6 +26,8 @@ export const batchSchema = object({
   create: entries('create'),
   update: entries('update'),
   delete: entries('delete'),
+  /** From an import: the file as it was read, for the next import to compare with. */
+  sheet: sheetSchema.label('sheet').typeError('sheet must be an object').default(undefined).optional(),
 });
 
 const newMoment = creationSchema(momentSchema);
@@ -26,16 +35,26 @@ const requiredId = { id: id('id').required('id is required') };
 const changedMoment = changeSchema(momentSchema).shape(requiredId);
 const deletedMoment = object(requiredId);
 
-function each(name: string, items: unknown[], apply: (item: unknown) => void): void {
-  items.forEach((item, index) => {
+function each<T>(name: string, items: unknown[], apply: (item: unknown) => T): T[] {
+  return items.map((item, index) => {
     try {
-      apply(item);
+      return apply(item);
     } catch (error) {
       throw isRefusal(error, 'invalid')
         ? new Refusal('invalid', `${name}[${index}]: ${error.message}`, error.field)
         : error;
     }
   });
+}
+
+export function sheetOf({ sheet }: InferType<typeof batchSchema>): SheetInput | undefined {
+  return (
+    sheet && {
+      ...sheet,
+      columns: each('sheet.columns', sheet.columns, (item) => parseInput(rememberedColumnSchema, item)),
+      rows: each('sheet.rows', sheet.rows, (item) => parseInput(rememberedRowSchema, item)),
+    }
+  );
 }
 
 export function applyBatch(writer: Writer, batch: InferType<typeof batchSchema>): void {
@@ -58,6 +77,7 @@ export interface Undo {
   moments: [string, Moment | null, string | null][];
   /** People's own reminders that went with a deleted moment. */
   reminders: ReminderChoice[];
+  sheet?: SheetUndo;
 }
 
 export const undoOf = (draft: Draft): Undo => ({

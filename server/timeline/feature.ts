@@ -4,7 +4,9 @@ import { isId } from '../../utils/model/fields';
 import { LIMITS } from '../../utils/model/limits';
 import { DAY, HOUR } from '../../utils/time/days';
 import type { Feature } from '../context';
-import { applyBatch, applyUndo, batchSchema, undoOf, type Undo } from './batch';
+import { RawJson } from '../http/Api';
+import { applyBatch, applyUndo, batchSchema, sheetOf, undoOf, type Undo } from './batch';
+import { restoreSheet, saveSheet, sheetsAsJson } from './sheets';
 
 const UNDO_WINDOW = DAY;
 
@@ -19,6 +21,12 @@ export const timelineFeature: Feature = (api, { db, jobs, now }) => {
       .executeTakeFirst();
 
   api.member(
+    'GET /api/events/:eventId/imports',
+    { summary: 'What each imported sheet last held, newest first', needs: edit },
+    async (call) => new RawJson(await sheetsAsJson(db, call.book.eventId)),
+  );
+
+  api.member(
     'POST /api/events/:eventId/moments/batch',
     {
       summary: 'Add, change and delete moments, all or nothing',
@@ -29,21 +37,17 @@ export const timelineFeature: Feature = (api, { db, jobs, now }) => {
     async (call) => {
       const { eventId } = call.book;
       const batchId = call.body.batchId ?? randomUUID();
+      const sheet = sheetOf(call.body);
       try {
         await api.write(call, edit, (draft, me) => {
           applyBatch({ draft, me }, call.body);
-          draft.effect((trx) =>
-            trx
+          draft.effect(async (trx) => {
+            const undo: Undo = { ...undoOf(draft), sheet: sheet && (await saveSheet(trx, draft, sheet)) };
+            await trx
               .insertInto('batches')
-              .values({
-                eventId,
-                id: batchId,
-                createdAt: draft.now,
-                undo: JSON.stringify(undoOf(draft)),
-                undone: 0,
-              })
-              .execute(),
-          );
+              .values({ eventId, id: batchId, createdAt: draft.now, undo: JSON.stringify(undo), undone: 0 })
+              .execute();
+          });
         });
       } catch (error) {
         // A repeat fails on its own earlier work, or at the latest on its id.
@@ -66,9 +70,11 @@ export const timelineFeature: Feature = (api, { db, jobs, now }) => {
         throw new Refusal('not_found', 'This can no longer be undone (the limit is one day)');
       }
       const undo = JSON.parse(batch.undo) as Undo;
+      const { sheet } = undo;
       try {
         await api.write(call, edit, (draft) => {
           applyUndo(draft, undo);
+          if (sheet) draft.effect((trx) => restoreSheet(trx, eventId, sheet));
           draft.effect((trx) =>
             trx
               .updateTable('batches')

@@ -1,7 +1,7 @@
 import ICAL from 'ical.js';
 import { isRefusal, Refusal } from '../../model/errors';
 import { DAY, HOUR, MINUTE, SECOND, toIso } from '../../time/days';
-import { RowFault, tooManyMoments } from '../reading';
+import { MAX_ROWS, RowFault, tooManyMoments } from '../reading';
 import { parseStamp, type Stamp } from './properties';
 
 const PERIODS: Record<string, number> = {
@@ -68,7 +68,7 @@ export class Recurrences {
         return check();
       };
       for (let time = iterator.next(); time; time = iterator.next()) {
-        if (toWall(time) >= from) walls.push(toWall(time));
+        if (toWall(time) >= from && walls.push(toWall(time)) > MAX_ROWS) throw tooManyRepeats();
       }
     } catch (thrown) {
       if (isRefusal(thrown)) throw thrown;

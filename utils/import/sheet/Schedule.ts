@@ -12,6 +12,7 @@ const EVENING = 18 * HOUR;
 const DAWN = 6 * HOUR;
 const ALL_DAY = /^(all[ -]?day|toute la journee|journee|ganztagig|ganztags|todo el dia)$/;
 
+const hasFigures = (cell: string) => /\d/.test(plainText(cell));
 const later = (a: string, b: string) => (a > b ? a : b);
 
 /** Walks down a sheet, and gives each row its instants from its own cells and the rows above. */
@@ -103,8 +104,8 @@ export class Schedule {
 
   private endWithoutClock({ text, endDate }: SheetLine, start: number, warnings: string[]): number | null {
     // Words such as "late" or "TBC" leave the end open; figures that make no time are a mistake.
-    if (text.end && /\d/.test(text.end)) throw new RowFault('invalid time', text.end);
-    if (text.duration && /\d/.test(text.duration)) {
+    if (text.end && hasFigures(text.end)) throw new RowFault('invalid time', text.end);
+    if (text.duration && hasFigures(text.duration)) {
       const duration = parseDuration(plainText(text.duration), this.durationHeader);
       if (duration === null || duration > 366 * DAY) throw new RowFault('invalid duration', text.duration);
       return start + duration;

@@ -71,6 +71,8 @@ export function findLayout({ rows }: Table, event: EventDays): Layout {
   const holdsDates = (column: number) => !holdsTimes(column) && mostly(column, isDate);
   const isWords = (cell: string) => /[^\d\s.,:/€$£-]/.test(cell) && !looksLikeTime(cell) && !isDate(cell);
 
+  const all = headers.map((_, column) => column);
+  const hasTimes = all.some(holdsTimes);
   const mapping = mapHeaders(headers, (column, field) => {
     // "Item" may number the rows, "Tag" may hold labels, "To" may hold names, and "When" may hold dates.
     if (field === 'title')
@@ -82,7 +84,8 @@ export function findLayout({ rows }: Table, event: EventDays): Layout {
     if (field === 'date') return !/^tag$/i.test(headers[column] ?? '') || !mostly(column, isWords);
     if (field === 'start' || field === 'end')
       return (
-        !holdsDates(column) && !(/^(to|from|de)$/i.test(headers[column] ?? '') && mostly(column, isWords))
+        !(hasTimes && holdsDates(column)) &&
+        !(/^(to|from|de)$/i.test(headers[column] ?? '') && mostly(column, isWords))
       );
     return true;
   });
@@ -94,7 +97,6 @@ export function findLayout({ rows }: Table, event: EventDays): Layout {
     mapping[column] = field;
     guessed.push(field);
   }
-  const all = headers.map((_, column) => column);
   const dateColumn = mapping.indexOf('date');
   if (!mapping.includes('start') && holdsTimes(dateColumn)) mapping[dateColumn] = 'start';
   const endDateColumn = mapping.indexOf('endDate');

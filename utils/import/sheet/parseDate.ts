@@ -70,6 +70,12 @@ function onlyDay(event: EventDays, test: (day: string, index: number) => boolean
   return days.length === 1 ? (days[0] ?? null) : null;
 }
 
+/** A date that lost its format shows as Excel's day number, which does not say which date system it is in. */
+function fromDayNumber(days: number, event: EventDays): string {
+  const in1904 = addDays('1904-01-01', days);
+  return Math.abs(daysBetween(event.firstDay, in1904)) < 180 ? in1904 : addDays('1899-12-30', days);
+}
+
 function readNumbers(numbers: string[], weekday: number | undefined, event: EventDays): DateReadings | null {
   const [first, second, third] = numbers;
   if (first && second) {
@@ -84,8 +90,7 @@ function readNumbers(numbers: string[], weekday: number | undefined, event: Even
       : { 'day-first': null, 'month-first': monthFirst };
   }
   if (first?.length === 8) return either(toDay(first.slice(0, 4), first.slice(4, 6), first.slice(6), event));
-  // A date that lost its format shows as Excel's day number.
-  if (first?.length === 5) return either(addDays('1899-12-30', Number(first)));
+  if (first?.length === 5) return either(fromDayNumber(Number(first), event));
   const isDate = (day: string) => !first || Number(day.slice(8)) === Number(first);
   if (weekday !== undefined)
     return either(onlyDay(event, (day) => weekdayOf(day) === weekday && isDate(day)));
@@ -115,7 +120,7 @@ export function parseDate(text: string, event: EventDays): DateReadings | null {
 export function parseHeadingDate(text: string, event: EventDays): DateReadings | null {
   const bare = text.replace(/^[^a-z0-9]+|[^a-z0-9]+$/g, '');
   const parts = bare.split(/ - |[:|·•()]|, (?=[a-z]{4})/).map((part) => part.trim());
-  if (parts.some((part) => /^\d{1,2}$/.test(part))) return null;
+  if (/\b\d\d?(st|nd|rd|th)? - \d/.test(bare.replace(/^(day|jour|tag|dia) /, '$1'))) return null;
   const counted = /^((?:day|jour|tag|dia) ?\d\d?)\b[ ,]*(.*)/.exec(bare);
   const candidates = [bare, ...parts, counted?.[2] ?? '', counted?.[1] ?? ''].filter((part) =>
     /[a-z./-]/.test(part),

@@ -25,7 +25,7 @@ export function parseDuration(text: string, header: string): number | null {
     return days * DAY + ((first * 60 + second) * 60 + third) * SECOND;
   }
   if (isDayFraction(text) && unit !== HOUR) return dayFractionToMs(text);
-  if (/^\d{1,6}$/.test(text)) return Number(text) * (unit ?? MINUTE);
+  if (/^\d{1,6}([.,]00?)?$/.test(text)) return parseInt(text, 10) * (unit ?? MINUTE);
 
   const parts = text.replace(
     /^pt?(?=\d)|^(~|ca\.|approx\.?)|\b(and|et|und|y|before|avant|vorher|antes)\b/g,

@@ -15,6 +15,7 @@ const OPEN_END =
 /** Enough to tell a date from a stray word or number. Whether it is a real one is found out later. */
 const DATE_LIKE =
   /\d[./-]\d\d?[./-]|\d\/\d|\d.*[a-z]{3}|[a-z]{3}.*\d|^[a-z]{3,}(day|di|tag)\b|^(mon|tue|wed|thu|fri|sat|sun)\b/;
+const HALF_A_RANGE = /:|\b(to|until|till|bis|hasta|uhr|[ap]m)\b|\d[ap]m/;
 const isPlainlyTime = (text: string) => /\d[:h.]\d\d|\d ?(h|[ap]\.? ?m|uhr)|noon|midnight/.test(text);
 
 function parseSingle(text: string): When | null {
@@ -24,7 +25,8 @@ function parseSingle(text: string): When | null {
   if (serial) return withDate(serial[1] ?? '', `0${serial[2]}00`);
   for (const gap of text.matchAll(/,? (?:at |um |a |@ |- )?|(?<=\d)t(?=\d)/g)) {
     const [date, time] = [text.slice(0, gap.index), text.slice(gap.index + gap[0].length)];
-    const found = DATE_LIKE.test(date) && !date.includes(':') && isPlainlyTime(time) && withDate(date, time);
+    const found =
+      DATE_LIKE.test(date) && !HALF_A_RANGE.test(date) && isPlainlyTime(time) && withDate(date, time);
     if (found) return found;
   }
   return null;

@@ -35,7 +35,7 @@ const PART_OF_DAY =
 
 /** A title alone on its row is a moment that lacks its time, unless it is set like a heading. */
 const isSetAsHeading = (text: string) =>
-  /^[-=*#_—–[]|:$/.test(text) ||
+  /^[-=*#_`—–[]|:$/.test(text) ||
   (/[A-Z]{3}/.test(text) && text === text.toUpperCase()) ||
   PART_OF_DAY.test(plainText(text));
 

@@ -1,0 +1,50 @@
+import ICAL from 'ical.js';
+import type { Moment } from '../../model/records';
+import { toMs } from '../../time/days';
+import { dayIn, startOfDay } from '../../time/zone';
+import { byStart } from '../../timeline/order';
+import { OWN } from '../calendar/properties';
+import type { Timeline } from '../match/incoming';
+
+const inUtc = (instant: string) => `${instant.slice(0, 19)}Z`;
+
+/** A jCal property, or none when there is nothing to say. */
+const text = (name: string, value: string | null | undefined) =>
+  value ? [[name.toLowerCase(), {}, 'text', value.replace(/\r\n?/g, '\n')]] : [];
+
+function timesOf({ startsAt, endsAt, allDay }: Moment, zone: string) {
+  const isMidnight = (instant: string) => startOfDay(dayIn(instant, zone), zone) === toMs(instant);
+  const inDays = allDay && isMidnight(startsAt) && isMidnight(endsAt ?? startsAt);
+  const time = (name: string, instant: string) =>
+    inDays ? [name, {}, 'date', dayIn(instant, zone)] : [name, {}, 'date-time', inUtc(instant)];
+  return [
+    time('dtstart', startsAt),
+    ...(endsAt ? [time('dtend', endsAt)] : []),
+    ...text(OWN.allDay, allDay && !inDays ? 'TRUE' : null),
+  ];
+}
+
+/** Times are in UTC, which every calendar reads alike. Each entry's UID is its moment's id. */
+export function toIcs({ event, moments, venues }: Timeline): string {
+  const toEntry = (moment: Moment) => [
+    'vevent',
+    [
+      ...text('uid', moment.id),
+      ['dtstamp', {}, 'date-time', inUtc(moment.updatedAt)],
+      ...timesOf(moment, event.timeZone),
+      ...text('summary', moment.title),
+      ...text('location', venues[moment.venueId ?? '']?.name),
+      ...text('description', moment.note),
+      ...text(OWN.key, moment.isKey ? 'TRUE' : 'FALSE'),
+      ...text(OWN.track, moment.track),
+      ...text(OWN.reminder, String(moment.remindMinutesBefore)),
+    ],
+    [],
+  ];
+  const about = [
+    ...text('version', '2.0'),
+    ...text('prodid', '-//Production Book//Timeline//EN'),
+    ...text('name', event.name),
+  ];
+  return ICAL.stringify(['vcalendar', about, Object.values(moments).sort(byStart).map(toEntry)]);
+}
