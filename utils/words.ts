@@ -29,3 +29,11 @@ export function matcher(query: string): (...texts: (string | null | undefined)[]
 
 /** Alphabetical as people expect it: "Table 2" before "Table 10", accents beside their letters. */
 export const alphabetically = new Intl.Collator('en', { numeric: true, sensitivity: 'base' }).compare;
+
+/** "AB" for Ana Maria Brandt. */
+export function initials(name: string): string {
+  const letters = name.split(/\s+/).flatMap((word) => [...word].slice(0, 1));
+  return (
+    letters.length > 1 ? `${letters[0]}${letters[letters.length - 1]}` : letters.join('')
+  ).toUpperCase();
+}

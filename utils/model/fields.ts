@@ -1,5 +1,5 @@
 import { array, boolean, number, string, type ISchema } from 'yup';
-import { isTimeZone, parseInstant } from '../time/parse';
+import { isDay, isTimeZone, parseInstant } from '../time/parse';
 import { LIMITS } from './limits';
 import { ROLES } from './people';
 
@@ -96,3 +96,7 @@ export const audience = () => ({
   visibleRoles: list('Visible roles', choice('Visible roles', ROLES).required(), ROLES.length),
   visibleMemberIds: idList('Visible people'),
 });
+
+/** `YYYY-MM-DD`, as a form holds it. */
+export const day = (label: string) =>
+  text(label, 12).test('day', `${label} must be a real date`, (value) => !value || isDay(value));

@@ -15,15 +15,15 @@ export const byStart = (a: Moment, b: Moment): number =>
   compare(a.title, b.title) ||
   compare(a.id, b.id);
 
-export interface TimelineDay {
+export interface TimelineDay<Item> {
   day: string;
-  moments: Moment[];
+  moments: Item[];
 }
 
 /** Production days in order. All-day moments come first in theirs, since midnight is before 05:00. */
-export function groupByDay(moments: readonly Moment[], zone: string): TimelineDay[] {
-  const days = new Map<string, Moment[]>();
-  for (const moment of [...moments].sort(byStart)) {
+export function groupByDay<Item extends Placed>(moments: readonly Item[], zone: string): TimelineDay<Item>[] {
+  const days = new Map<string, Item[]>();
+  for (const moment of [...moments].sort((a, b) => compare(a.startsAt, b.startsAt))) {
     const day = timelineDay(moment, zone);
     const sameDay = days.get(day);
     if (sameDay) sameDay.push(moment);

@@ -1,0 +1,24 @@
+import { lazy, Suspense } from 'react';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { SignedOutApp } from './components/auth/SignedOutApp';
+import { AppFrame } from './components/shell/AppFrame';
+import { Themed } from './components/ui/Themed';
+import { useUser } from './hooks/useSession';
+import { useStartUp } from './hooks/useStartUp';
+
+// A first visit downloads only what signing in needs.
+const SignedInApp = lazy(() => import('./components/shell/SignedInApp'));
+
+export function App() {
+  const started = useStartUp();
+  const userId = useUser()?.id;
+  return (
+    <SafeAreaProvider>
+      <Themed>
+        <AppFrame>
+          <Suspense>{started && (userId ? <SignedInApp key={userId} /> : <SignedOutApp />)}</Suspense>
+        </AppFrame>
+      </Themed>
+    </SafeAreaProvider>
+  );
+}

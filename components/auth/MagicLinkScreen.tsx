@@ -1,0 +1,63 @@
+import { useDraft } from '../../hooks/useDraft';
+import { notify } from '../../hooks/useNotices';
+import { spendMagicLink, useUser } from '../../hooks/useSession';
+import { magicLinkUseSchema, passwordChangeSchema } from '../../utils/model/accountSchemas';
+import type { ScreenProps } from '../shell/routes';
+import { Button } from '../ui/Button';
+import { Text } from '../ui/Text';
+import { TextField } from '../ui/TextField';
+import { AuthFrame } from './AuthFrame';
+
+const resetSchema = passwordChangeSchema.pick(['password']);
+const noFields = magicLinkUseSchema.pick([]);
+
+/** The link is spent by the button and not by opening it, because mail scanners open links. */
+export function MagicLinkScreen({ route, navigation }: ScreenProps<'MagicLink'>) {
+  const user = useUser();
+  const { token = '', for: purpose } = route.params ?? {};
+  const isReset = purpose === 'reset';
+  const draft = useDraft(isReset ? resetSchema : noFields, { password: '' });
+
+  const submit = () =>
+    draft.submit(async ({ password }) => {
+      await spendMagicLink({ token, password: isReset ? password : undefined });
+      if (purpose) notify({ text: isReset ? 'Your password is changed' : 'Your address is confirmed' });
+      if (user && navigation.isFocused()) navigation.goBack();
+    });
+
+  const title = isReset
+    ? 'Choose a new password'
+    : purpose === 'prove'
+      ? 'Confirm your address'
+      : 'Sign in with this link';
+  return (
+    <AuthFrame
+      title={title}
+      submit={{ label: isReset ? 'Save and sign in' : 'Continue', run: submit, busy: draft.busy }}
+      failure={draft.failure}
+      alternatives={
+        <Button kind="quiet" label={user ? 'Cancel' : 'Back to sign in'} onPress={navigation.goBack} />
+      }
+    >
+      {user && (
+        <Text tone="muted">{`You are signed in as ${user.email}. A link for another address replaces that account on this device, with anything it has not sent.`}</Text>
+      )}
+      {!user && purpose === 'prove' && (
+        <Text tone="muted">
+          You are not signed in here. Continuing signs your other devices out and clears your password, in
+          case a stranger set it. To keep both, open this link where you signed up.
+        </Text>
+      )}
+      {isReset && (
+        <TextField
+          label="New password"
+          hint="8 characters or more"
+          secureTextEntry
+          autoComplete="new-password"
+          autoCapitalize="none"
+          {...draft.field('password')}
+        />
+      )}
+    </AuthFrame>
+  );
+}

@@ -1,0 +1,31 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { openPath } from '../../hooks/usePreference';
+import { Navigation } from '../shell/Navigation';
+import { routeAt, type Routes, type Stack } from '../shell/routes';
+import { MagicLinkScreen } from './MagicLinkScreen';
+import { SignInScreen } from './SignInScreen';
+import { SignUpScreen } from './SignUpScreen';
+
+const { Navigator, Screen } = createNativeStackNavigator<Routes>();
+
+function stackAt(path: string): Stack {
+  const route = routeAt(path);
+  const signIn = { name: 'SignIn' };
+  if (route?.name === 'SignUp' || route?.name === 'MagicLink') return { routes: [signIn, route] };
+  // Shown after signing in. Not set at once, because this runs while React draws.
+  if (route && route.name !== 'Events' && route.name !== 'SignIn') setTimeout(() => openPath(path));
+  const isInvited = route?.name === 'Join' || route?.name === 'Invitation';
+  return { routes: isInvited ? [signIn, { name: 'SignUp' }] : [signIn] };
+}
+
+export function SignedOutApp() {
+  return (
+    <Navigation stackAt={stackAt}>
+      <Navigator screenOptions={{ headerShown: false }}>
+        <Screen name="SignIn" component={SignInScreen} options={{ title: 'Sign in' }} />
+        <Screen name="SignUp" component={SignUpScreen} options={{ title: 'Create account' }} />
+        <Screen name="MagicLink" component={MagicLinkScreen} />
+      </Navigator>
+    </Navigation>
+  );
+}

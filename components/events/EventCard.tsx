@@ -1,0 +1,66 @@
+import { mdiPlay } from '@mdi/js';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useNow } from '../../hooks/useNow';
+import { standingOut } from '../../utils/colour';
+import { ROLE_LABELS } from '../../utils/model/people';
+import type { EventSummary } from '../../utils/model/records';
+import { daysBetween, toMs } from '../../utils/time/days';
+import { eventDays } from '../../utils/time/eventDays';
+import { formatDay, formatEventDates } from '../../utils/time/format';
+import { dayIn } from '../../utils/time/zone';
+import { Card, Column, Line } from '../ui/layout';
+import { Tag } from '../ui/Tag';
+import { Tap } from '../ui/Tap';
+import { Text } from '../ui/Text';
+
+const ON_COVER = '#ffffff';
+
+function Countdown({ event }: { event: EventSummary }) {
+  const now = useNow();
+  if (toMs(event.endAt) <= now) return null;
+  const days = daysBetween(dayIn(now, event.timeZone), eventDays(event).firstDay);
+  if (days <= 0) return <Tag mood="accent" icon={mdiPlay} label="On now" />;
+  return <Tag label={days === 1 ? 'Tomorrow' : `In ${days} days`} />;
+}
+
+export function EventCard({ event, onPress }: { event: EventSummary; onPress(): void }) {
+  const { firstDay } = eventDays(event);
+  const hasColumns = useWindowDimensions().width >= 760;
+  return (
+    <Card style={hasColumns ? styles.half : styles.whole}>
+      <Tap onPress={onPress} style={styles.inner}>
+        <View
+          aria-hidden
+          style={[styles.cover, { backgroundColor: standingOut(event.color, ON_COVER, 4.5) }]}
+        >
+          <Text kind="group" style={styles.onCover}>
+            {formatDay(firstDay, 'MMM')}
+          </Text>
+          <Text kind="display" digits style={styles.onCover}>
+            {formatDay(firstDay, 'd')}
+          </Text>
+        </View>
+        <Column gap={2} fill style={styles.words}>
+          <Text kind="heading" numberOfLines={2}>
+            {event.name}
+          </Text>
+          <Text tone="muted">{formatEventDates(event)}</Text>
+          <Line wrap gap={6} style={styles.tags}>
+            <Tag label={ROLE_LABELS[event.role]} />
+            <Countdown event={event} />
+          </Line>
+        </Column>
+      </Tap>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  whole: { width: '100%' },
+  half: { flexBasis: '40%', flexGrow: 1, maxWidth: '49.2%' },
+  inner: { flexGrow: 1, flexDirection: 'row' },
+  cover: { minWidth: 92, padding: 12, alignItems: 'center', justifyContent: 'center' },
+  onCover: { color: ON_COVER },
+  words: { padding: 18 },
+  tags: { marginTop: 8 },
+});

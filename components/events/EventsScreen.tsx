@@ -1,0 +1,100 @@
+import {
+  mdiCalendarStarOutline,
+  mdiCloudOffOutline,
+  mdiCogOutline,
+  mdiPlus,
+  mdiRefresh,
+  mdiTicketOutline,
+} from '@mdi/js';
+import { useFocusEffect, useIsFocused } from '@react-navigation/native';
+import { RefreshControl, ScrollView, StyleSheet } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { useAction } from '../../hooks/useAction';
+import { syncNow, syncQuietly, useEvents } from '../../hooks/useEvents';
+import { useOnline, useUser } from '../../hooks/useSession';
+import type { EventSummary } from '../../utils/model/records';
+import type { ScreenProps } from '../shell/routes';
+import { Banner } from '../ui/Banner';
+import { Button } from '../ui/Button';
+import { EmptyState, Loading } from '../ui/EmptyState';
+import { Column, Group, Line } from '../ui/layout';
+import { Page } from '../ui/Page';
+import { EventCard } from './EventCard';
+
+export function EventsScreen({ navigation }: ScreenProps<'Events'>) {
+  const events = useEvents();
+  const online = useOnline();
+  const user = useUser();
+  const isOnTop = useIsFocused();
+  const refresh = useAction(syncNow);
+  useFocusEffect(syncQuietly);
+
+  const create = { label: 'Create event', icon: mdiPlus, onPress: () => navigation.navigate('NewEvent') };
+  const join = {
+    label: 'Have an invite code?',
+    icon: mdiTicketOutline,
+    onPress: () => navigation.navigate('Join'),
+  };
+  const settings = { label: 'Settings', icon: mdiCogOutline, onPress: () => navigation.navigate('Settings') };
+  const isEmpty = events?.coming.length === 0 && events.past.length === 0;
+  const cards = (list: EventSummary[]) => (
+    <Line wrap gap={16} style={styles.cards}>
+      {list.map((event) => (
+        <EventCard
+          key={event.id}
+          event={event}
+          onPress={() => navigation.navigate('Event', { eventId: event.id })}
+        />
+      ))}
+    </Line>
+  );
+
+  return (
+    <SafeAreaView aria-hidden={!isOnTop} style={styles.screen}>
+      <Page
+        title="Events"
+        subtitle={user?.displayName}
+        primary={!isEmpty && create}
+        actions={[!isEmpty && join, settings]}
+      >
+        {!online && <Banner icon={mdiCloudOffOutline} text="Offline. These are the events on this device." />}
+        {!events && online && <Loading />}
+        {events && (
+          <ScrollView
+            contentContainerStyle={styles.content}
+            refreshControl={<RefreshControl refreshing={refresh.busy} onRefresh={refresh.run} />}
+          >
+            {isEmpty && (
+              <EmptyState
+                icon={mdiCalendarStarOutline}
+                title="No events yet"
+                text="Start the book for your event, or join one with the code from its producer."
+              >
+                <Button kind="primary" {...create} />
+                <Button {...join} />
+              </EmptyState>
+            )}
+            {events.coming.length > 0 && cards(events.coming)}
+            {events.past.length > 0 && <Group title="Past">{cards(events.past)}</Group>}
+            <Column style={styles.foot}>
+              <Button
+                kind="quiet"
+                icon={mdiRefresh}
+                label="Refresh"
+                onPress={refresh.run}
+                busy={refresh.busy}
+              />
+            </Column>
+          </ScrollView>
+        )}
+      </Page>
+    </SafeAreaView>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, width: '100%', maxWidth: 1120, alignSelf: 'center' },
+  content: { flexGrow: 1, gap: 24, paddingTop: 4 },
+  cards: { alignItems: 'stretch' },
+  foot: { alignItems: 'center', marginTop: 'auto' },
+});

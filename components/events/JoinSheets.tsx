@@ -1,0 +1,65 @@
+import { useRef } from 'react';
+import { useDraft } from '../../hooks/useDraft';
+import { joinEvent } from '../../hooks/useEvents';
+import { useUser } from '../../hooks/useSession';
+import { isRefusal, Refusal } from '../../utils/model/errors';
+import { joinSchema } from '../../utils/model/eventSchemas';
+import type { ScreenProps } from '../shell/routes';
+import { FormSheet } from '../ui/FormSheet';
+import { Text } from '../ui/Text';
+import { TextField } from '../ui/TextField';
+
+function useJoining(navigation: ScreenProps<'Join' | 'Invitation'>['navigation']) {
+  const joined = useRef('');
+  return {
+    join: async (by: Parameters<typeof joinEvent>[0]) => void (joined.current = await joinEvent(by)),
+    open: () => navigation.replace('Event', { eventId: joined.current }),
+  };
+}
+
+function JoiningAs() {
+  const user = useUser();
+  return (
+    <Text tone="muted">{`You join as ${user?.displayName}. The event's owner will see your e-mail address and phone number.`}</Text>
+  );
+}
+
+export function JoinSheet({ route, navigation }: ScreenProps<'Join'>) {
+  const draft = useDraft(joinSchema, { code: route.params?.code ?? '' });
+  const { join, open } = useJoining(navigation);
+  // A pasted link ends in the code.
+  const save = ({ code }: { code: string }) => join({ code: code.slice(code.lastIndexOf('/') + 1) });
+  return (
+    <FormSheet title="Join event" saveLabel="Join" editor={{ draft, save }} onSaved={open}>
+      <TextField
+        label="Invite code"
+        hint="Six letters and digits, from the event's producer"
+        autoCapitalize="characters"
+        autoCorrect={false}
+        autoFocus={!route.params?.code}
+        {...draft.field('code')}
+      />
+      <JoiningAs />
+    </FormSheet>
+  );
+}
+
+export function InvitationSheet({ route, navigation }: ScreenProps<'Invitation'>) {
+  const draft = useDraft(joinSchema, { invitation: route.params.invitation });
+  const { join, open } = useJoining(navigation);
+  const save = (values: { invitation: string }) =>
+    join(values).catch((error: unknown) => {
+      const isSpent = isRefusal(error, 'not_found', 'invalid');
+      throw isSpent
+        ? new Refusal(
+            'not_found',
+            'This invitation was already used or has been cancelled. Ask for a new one.',
+          )
+        : error;
+    });
+  return (
+    <FormSheet title="You are invited" saveLabel="Accept invitation" editor={{ draft, save }} onSaved={open}>
+      <JoiningAs />
+    </FormSheet>
+  );
+}

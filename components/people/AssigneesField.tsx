@@ -1,0 +1,21 @@
+import type { FieldState } from '../../hooks/useDraft';
+import { useMembers } from '../../hooks/useMembers';
+import { ROLE_LABELS, type Member } from '../../utils/model/people';
+import { MultiSelectField } from '../ui/SelectField';
+
+interface Props extends FieldState<string[]> {
+  label: string;
+  hint?: string;
+  /** Who can be newly chosen. Whoever is already chosen stays in the list. */
+  canBeChosen?(member: Member): boolean;
+}
+
+/** Chooses members who have joined, by user id. */
+export function AssigneesField({ canBeChosen, ...field }: Props) {
+  const options = useMembers().flatMap((member) => {
+    const { userId, displayName, role } = member;
+    const isOffered = userId !== null && (field.value.includes(userId) || (canBeChosen?.(member) ?? true));
+    return isOffered ? [{ value: userId, label: displayName, detail: ROLE_LABELS[role] }] : [];
+  });
+  return <MultiSelectField {...field} placeholder="Nobody yet" options={options} />;
+}

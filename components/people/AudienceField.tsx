@@ -1,0 +1,89 @@
+import { mdiEyeOffOutline } from '@mdi/js';
+import { useBook, useMe } from '../../hooks/useBook';
+import type { Draft } from '../../hooks/useDraft';
+import { useMembers } from '../../hooks/useMembers';
+import { audienceLabel, audienceSentence } from '../../utils/access/describeAudience';
+import { GUEST_ROLES, ROLE_LABELS, type GuestRole, type Section } from '../../utils/model/people';
+import type { Audience } from '../../utils/model/records';
+import { Chip } from '../ui/choices';
+import { Field } from '../ui/Field';
+import { Column, Line } from '../ui/layout';
+import { MultiSelectField } from '../ui/SelectField';
+import { Tag } from '../ui/Tag';
+import { Text } from '../ui/Text';
+
+interface Props {
+  section: Section;
+  value: Audience;
+  onChange(value: Audience): void;
+  error?: string;
+}
+
+/** Binds `AudienceField` to a draft whose values hold an audience. */
+export function audienceField<Values extends Audience>(draft: Draft<Values>): Omit<Props, 'section'> {
+  const { field } = draft as unknown as Draft<Audience>;
+  const [roles, people] = [field('visibleRoles'), field('visibleMemberIds')];
+  return {
+    value: { visibleRoles: roles.value, visibleMemberIds: people.value },
+    error: roles.error ?? people.error,
+    onChange({ visibleRoles, visibleMemberIds }) {
+      roles.onChange(visibleRoles);
+      people.onChange(visibleMemberIds);
+    },
+  };
+}
+
+/** The one control for who may see a document, a moment or a contact. */
+export function AudienceField({ section, value, onChange, error }: Props) {
+  const me = useMe();
+  const members = useMembers();
+  const { visibleRoles, visibleMemberIds } = value;
+  const setRole = (role: GuestRole, on: boolean) =>
+    onChange({
+      visibleMemberIds,
+      visibleRoles: on ? [...visibleRoles, role] : visibleRoles.filter((other) => other !== role),
+    });
+  const nameable = members.filter(
+    ({ id, role }) => role !== 'owner' && (!visibleRoles.includes(role) || visibleMemberIds.includes(id)),
+  );
+
+  return (
+    <Column gap={12}>
+      <Field label="Who can see it" error={error}>
+        <Line wrap>
+          {GUEST_ROLES.map((role) => (
+            <Chip
+              key={role}
+              label={ROLE_LABELS[role]}
+              value={visibleRoles.includes(role)}
+              onChange={(on) => setRole(role, on)}
+            />
+          ))}
+        </Line>
+      </Field>
+      {nameable.length > 0 && (
+        <MultiSelectField
+          label="And these people"
+          placeholder="Nobody else"
+          options={nameable.map(({ id, displayName, role }) => ({
+            value: id,
+            label: displayName,
+            detail: ROLE_LABELS[role],
+          }))}
+          value={visibleMemberIds}
+          onChange={(ids) => onChange({ visibleRoles, visibleMemberIds: ids })}
+        />
+      )}
+      <Text kind="small" tone="muted">
+        {audienceSentence(value, section, members, me)}
+      </Text>
+    </Column>
+  );
+}
+
+/** On a row. Nothing is shown for a record that everyone can see, unless `always` is set. */
+export function AudienceTag({ audience, always }: { audience: Audience; always?: boolean }) {
+  const label = useBook(({ members }) => audienceLabel(audience, members));
+  if (label === null) return always ? <Tag label="Everyone" /> : null;
+  return <Tag icon={mdiEyeOffOutline} label={label} />;
+}

@@ -1,0 +1,3 @@
+export function NotificationsHint() {
+  return null;
+}

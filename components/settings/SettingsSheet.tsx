@@ -1,0 +1,3 @@
+export function SettingsSheet() {
+  return null;
+}

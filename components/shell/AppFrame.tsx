@@ -1,0 +1,17 @@
+import { StatusBar } from 'expo-status-bar';
+import type { ReactNode } from 'react';
+import { Column } from '../ui/layout';
+import { Notices } from '../ui/Notices';
+import { usePalette } from '../ui/theme';
+import { Recoverable } from './Recoverable';
+
+export function AppFrame({ children }: { children: ReactNode }) {
+  const { ground, isDark } = usePalette();
+  return (
+    <Column fill gap={0} style={{ backgroundColor: ground }}>
+      <StatusBar style={isDark ? 'light' : 'dark'} />
+      <Recoverable>{children}</Recoverable>
+      <Notices />
+    </Column>
+  );
+}

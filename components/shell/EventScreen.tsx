@@ -1,0 +1,87 @@
+import { mdiLockOutline } from '@mdi/js';
+import { useIsFocused, useNavigation, useNavigationState } from '@react-navigation/native';
+import { useEffect, useMemo } from 'react';
+import { StyleSheet } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { useBook, useMe } from '../../hooks/useBook';
+import { useLayout } from '../../hooks/useLayout';
+import { panesOf } from '../../utils/access/panes';
+import { EmptyState } from '../ui/EmptyState';
+import { Column } from '../ui/layout';
+import { Page, PageChrome } from '../ui/Page';
+import { EventHome } from './EventHome';
+import { InEvent } from './InEvent';
+import { Recoverable } from './Recoverable';
+import type { Routes, ScreenProps } from './routes';
+import { PANES } from './sections';
+import { Sidebar } from './Sidebar';
+import { Strips } from './Strips';
+import { useGo } from './useGo';
+
+function NotShared() {
+  return (
+    <Page title="Not shared">
+      <EmptyState
+        icon={mdiLockOutline}
+        title="This is not shared with you"
+        text="The event's owner decides who sees which section."
+      />
+    </Page>
+  );
+}
+
+function EventPanes({ section, view }: Omit<Routes['Event'], 'eventId'>) {
+  const layout = useLayout();
+  const go = useGo();
+  const navigation = useNavigation();
+  const isOnTop = useIsFocused();
+  const name = useBook((book) => book.event.name);
+  const panes = panesOf(useMe());
+  const isStacked = layout === 'stack';
+
+  const shown = section ?? (isStacked ? undefined : panes.includes('timeline') ? 'timeline' : panes[0]);
+  const pane = shown && panes.includes(shown) ? PANES[shown] : undefined;
+  const title = pane ? `${pane.label} · ${name}` : name;
+  useEffect(() => navigation.setOptions({ title }), [navigation, title]);
+  const chrome = useMemo(
+    () => ({
+      onBack: isStacked ? (shown ? go.home : go.allEvents) : undefined,
+      strips: <Strips section={shown} />,
+    }),
+    [isStacked, shown, go],
+  );
+
+  return (
+    <SafeAreaView
+      aria-hidden={!isOnTop}
+      edges={isStacked ? undefined : ['top', 'right', 'bottom']}
+      style={styles.panes}
+    >
+      {!isStacked && <Sidebar current={shown} isRail={layout === 'rail'} />}
+      <Column fill>
+        <PageChrome value={chrome}>
+          <Recoverable>
+            {pane ? <pane.Screen view={view} /> : isStacked && !shown ? <EventHome /> : <NotShared />}
+          </Recoverable>
+        </PageChrome>
+      </Column>
+    </SafeAreaView>
+  );
+}
+
+export function EventScreen({ route }: ScreenProps<'Event'>) {
+  const isStacked = useLayout() === 'stack';
+  const sectionsAbove = useNavigationState(({ routes }) => {
+    const above = routes.slice(routes.findIndex(({ key }) => key === route.key) + 1);
+    return above.filter(({ name }) => name === 'Event').length;
+  });
+  // A covered section does no work. On a phone, the event's home still shows while swiping back to it.
+  if (sectionsAbove > (isStacked && !route.params.section ? 1 : 0)) return null;
+  return (
+    <InEvent eventId={route.params.eventId}>
+      <EventPanes {...route.params} />
+    </InEvent>
+  );
+}
+
+const styles = StyleSheet.create({ panes: { flex: 1, flexDirection: 'row' } });

@@ -1,0 +1,65 @@
+import { mdiCloudOffOutline, mdiLockOutline } from '@mdi/js';
+import { useIsFocused } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { EventScope, useBook, useOpenBook } from '../../hooks/useBook';
+import { Button } from '../ui/Button';
+import { EmptyState, Loading } from '../ui/EmptyState';
+import { Column } from '../ui/layout';
+import { usePalette } from '../ui/theme';
+import { Themed } from '../ui/Themed';
+import { useGo } from './useGo';
+
+function InEventColour({ children }: { children: ReactNode }) {
+  return <Themed colour={useBook((book) => book.event.color)}>{children}</Themed>;
+}
+
+/** Draws its children once the event's book is on the device. A `quiet` one shows no spinner of its own. */
+export function InEvent({
+  eventId,
+  quiet,
+  children,
+}: {
+  eventId: string;
+  quiet?: boolean;
+  children: ReactNode;
+}) {
+  const state = useOpenBook(eventId);
+  const go = useGo();
+  if (state === 'ready') {
+    return (
+      <EventScope value={eventId}>
+        <InEventColour>{children}</InEventColour>
+      </EventScope>
+    );
+  }
+  if (state === 'loading') return quiet ? null : <Loading />;
+  const words =
+    state === 'gone'
+      ? {
+          icon: mdiLockOutline,
+          title: 'You are not in this event',
+          text: 'It was deleted, or you are no longer a member. Ask its owner for an invitation.',
+        }
+      : {
+          icon: mdiCloudOffOutline,
+          title: 'This event is not on this device yet',
+          text: 'It opens as soon as you are back online.',
+        };
+  return (
+    <Cover>
+      <EmptyState {...words}>
+        <Button kind="primary" label="All events" onPress={go.allEvents} />
+      </EmptyState>
+    </Cover>
+  );
+}
+
+function Cover({ children }: { children: ReactNode }) {
+  const { ground } = usePalette();
+  if (!useIsFocused()) return null;
+  return (
+    <Column fill style={{ backgroundColor: ground }}>
+      {children}
+    </Column>
+  );
+}

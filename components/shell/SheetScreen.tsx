@@ -1,0 +1,59 @@
+import { mdiLockOutline } from '@mdi/js';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { useBook, useIsViewingAs, useMe } from '../../hooks/useBook';
+import { panesOf } from '../../utils/access/panes';
+import type { Membership, Section } from '../../utils/model/people';
+import { EditEventSheet } from '../events/EventSheets';
+import { PrintSheet } from '../print/PrintSheet';
+import { EmptyState } from '../ui/EmptyState';
+import { Sheet } from '../ui/Sheet';
+import { InEvent } from './InEvent';
+import type { Routes, ScreenProps } from './routes';
+import type { SectionModule, Sheets } from './SectionModule';
+import { PANES } from './sections';
+import { UnsentSheet } from './UnsentSheet';
+
+const BOOK: Omit<SectionModule, 'Screen'> = {
+  sheets: { print: PrintSheet, unsent: UnsentSheet },
+  editorSheets: { edit: EditEventSheet },
+};
+
+const named = (sheets: Sheets | undefined, name: string) =>
+  sheets && Object.hasOwn(sheets, name) ? sheets[name] : undefined;
+
+const mayEdit = (me: Membership, section: string) =>
+  me.role === 'owner' || me.perms[section as Section] === 'edit';
+
+function EventSheet({ section, sheet, id }: Routes['Sheet']) {
+  const me = useMe();
+  const isViewingAs = useIsViewingAs();
+  const navigation = useNavigation();
+  const title = useBook((book) => book.event.name);
+  useEffect(() => navigation.setOptions({ title }), [navigation, title]);
+  // Judged on opening: someone who loses the right mid-sentence keeps their draft, and saving says why not.
+  const [couldEdit] = useState(() => mayEdit(me, section) && !isViewingAs);
+
+  const module = section === 'book' ? BOOK : panesOf(me).includes(section) ? PANES[section] : undefined;
+  const found = {
+    Content: named(module?.sheets, sheet) ?? (couldEdit ? named(module?.editorSheets, sheet) : undefined),
+  };
+  if (found.Content) return <found.Content id={id} />;
+  return (
+    <Sheet title="Not available" bare>
+      <EmptyState
+        icon={mdiLockOutline}
+        title="This is not shared with you"
+        text="The event's owner decides who sees and changes what."
+      />
+    </Sheet>
+  );
+}
+
+export function SheetScreen({ route }: ScreenProps<'Sheet'>) {
+  return (
+    <InEvent eventId={route.params.eventId} quiet>
+      <EventSheet {...route.params} />
+    </InEvent>
+  );
+}

@@ -1,0 +1,152 @@
+import { mdiChevronLeft, mdiDotsHorizontal } from '@mdi/js';
+import { useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useEvent, useMe } from '../../hooks/useBook';
+import { panesOf, type PaneKey } from '../../utils/access/panes';
+import { ROLE_LABELS } from '../../utils/model/people';
+import { formatEventDates } from '../../utils/time/format';
+import { dotted } from '../../utils/words';
+import { IconButton } from '../ui/Button';
+import { ActionMenu } from '../ui/Dialog';
+import { Icon } from '../ui/Icon';
+import { Line } from '../ui/layout';
+import { Tap } from '../ui/Tap';
+import { Text } from '../ui/Text';
+import { RADIUS, TARGET, usePalette } from '../ui/theme';
+import { PaneBadge } from './PaneBadge';
+import { PANES } from './sections';
+import { SyncLine } from './SyncStatus';
+import { useEventActions } from './useEventActions';
+import { useGo } from './useGo';
+
+function PaneLink({ pane, isCurrent, isRail }: { pane: PaneKey; isCurrent: boolean; isRail: boolean }) {
+  const { accentGround } = usePalette();
+  const go = useGo();
+  const { label, icon } = PANES[pane];
+  const tone = isCurrent ? 'accent' : 'text';
+  return (
+    <Tap
+      aria-current={isCurrent ? 'page' : undefined}
+      onPress={() => isCurrent || go.section(pane)}
+      style={[isRail ? styles.railLink : styles.link, isCurrent && { backgroundColor: accentGround }]}
+    >
+      <Icon path={icon} tone={tone} />
+      <Text
+        tone={tone}
+        maxFontSizeMultiplier={isRail ? 1.2 : undefined}
+        style={[isRail ? styles.railLabel : styles.label, isCurrent && styles.current]}
+      >
+        {label}
+      </Text>
+      <View style={isRail && styles.railBadge}>
+        <PaneBadge pane={pane} />
+      </View>
+    </Tap>
+  );
+}
+
+export function Sidebar({ current, isRail }: { current: PaneKey | undefined; isRail: boolean }) {
+  const { surface, line } = usePalette();
+  const { left } = useSafeAreaInsets();
+  const go = useGo();
+  const event = useEvent();
+  const me = useMe();
+  const { actions, dialog } = useEventActions();
+  const [menuOpen, setMenuOpen] = useState(false);
+  const menuButton = (
+    <IconButton label="Event options" icon={mdiDotsHorizontal} onPress={() => setMenuOpen(true)} />
+  );
+
+  return (
+    <View
+      role="navigation"
+      aria-label="Sections"
+      style={[
+        styles.frame,
+        {
+          width: (isRail ? 104 : 264) + left,
+          paddingLeft: left,
+          backgroundColor: surface,
+          borderColor: line,
+        },
+      ]}
+    >
+      <ScrollView contentContainerStyle={isRail ? styles.railContent : styles.content}>
+        {isRail ? (
+          <View style={styles.centred}>
+            <IconButton label="All events" icon={mdiChevronLeft} onPress={go.allEvents} />
+            <Text kind="label" numberOfLines={2} style={styles.railName}>
+              {event.name}
+            </Text>
+          </View>
+        ) : (
+          <>
+            <Line style={styles.top}>
+              <Tap onPress={go.allEvents} style={styles.back}>
+                <Icon path={mdiChevronLeft} tone="muted" />
+                <Text tone="muted">All events</Text>
+              </Tap>
+              {menuButton}
+            </Line>
+            <View style={styles.name}>
+              <Text kind="heading" numberOfLines={3}>
+                {event.name}
+              </Text>
+              <Text kind="small" tone="muted">
+                {dotted(formatEventDates(event), ROLE_LABELS[me.role])}
+              </Text>
+            </View>
+          </>
+        )}
+        {panesOf(me).map((pane) => (
+          <PaneLink key={pane} pane={pane} isCurrent={pane === current} isRail={isRail} />
+        ))}
+      </ScrollView>
+      <View style={isRail ? [styles.centred, styles.railContent] : styles.foot}>
+        {isRail ? menuButton : <SyncLine />}
+      </View>
+      {menuOpen && <ActionMenu title={event.name} actions={actions} onClose={() => setMenuOpen(false)} />}
+      {dialog}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { borderRightWidth: 1 },
+  content: { padding: 12, gap: 2 },
+  top: { justifyContent: 'space-between' },
+  back: {
+    minHeight: TARGET,
+    paddingLeft: 6,
+    paddingRight: 14,
+    borderRadius: RADIUS.control,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+  },
+  name: { paddingHorizontal: 12, paddingBottom: 12, gap: 2 },
+  link: {
+    minHeight: 50,
+    paddingHorizontal: 12,
+    borderRadius: RADIUS.control,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 14,
+  },
+  label: { flex: 1, fontWeight: '500' },
+  current: { fontWeight: '600' },
+  foot: { paddingHorizontal: 24, paddingVertical: 16 },
+  railContent: { padding: 6, gap: 2 },
+  centred: { alignItems: 'center' },
+  railName: { textAlign: 'center', marginBottom: 12 },
+  railLink: {
+    minHeight: 64,
+    borderRadius: RADIUS.control,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+  },
+  railLabel: { fontSize: 13, lineHeight: 18, fontWeight: '500', textAlign: 'center' },
+  railBadge: { position: 'absolute', top: 4, left: 54 },
+});

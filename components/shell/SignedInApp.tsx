@@ -1,0 +1,85 @@
+import { useNavigationContainerRef } from '@react-navigation/native';
+import {
+  createNativeStackNavigator,
+  type NativeStackNavigationOptions,
+} from '@react-navigation/native-stack';
+import { useEffect, useState } from 'react';
+import { useLibrary } from '../../hooks/useEvents';
+import { useLayout } from '../../hooks/useLayout';
+import { setPreferences, usePreference } from '../../hooks/usePreference';
+import { MagicLinkScreen } from '../auth/MagicLinkScreen';
+import { NewEventSheet } from '../events/EventSheets';
+import { EventsScreen } from '../events/EventsScreen';
+import { InvitationSheet, JoinSheet } from '../events/JoinSheets';
+import { SettingsScreen } from '../settings/SettingsScreen';
+import { SettingsSheet } from '../settings/SettingsSheet';
+import { EventScreen } from './EventScreen';
+import { Navigation } from './Navigation';
+import { routeAt, type Routes, type Stack } from './routes';
+import { SheetScreen } from './SheetScreen';
+
+const { Navigator, Screen, Group } = createNativeStackNavigator<Routes>();
+
+const SHEET: NativeStackNavigationOptions = {
+  presentation: 'containedTransparentModal',
+  animation: 'fade',
+  animationDuration: 150,
+  contentStyle: { backgroundColor: 'transparent' },
+};
+
+/** A link opens its screen above the ones that lead to it, so there is always a way back. */
+function stackAt(path: string): Stack {
+  const route = routeAt(path);
+  const routes: Stack['routes'] = [{ name: 'Events' }];
+  if (!route || ['Events', 'SignIn', 'SignUp'].includes(route.name)) return { routes };
+  if (route.name === 'SettingsSheet') routes.push({ name: 'Settings' });
+  if (route.name === 'Sheet') {
+    const { eventId, section } = route.params as Routes['Sheet'];
+    routes.push({ name: 'Event', params: section === 'book' ? { eventId } : { eventId, section } });
+  }
+  return { routes: [...routes, route] };
+}
+
+const placeOf = ({ params }: { params: Routes['Event'] }) =>
+  [params.eventId, params.section, params.view].join('/');
+
+export default function SignedInApp() {
+  useLibrary();
+  const isStacked = useLayout() === 'stack';
+  const navigation = useNavigationContainerRef<Routes>();
+  const requestedPath = usePreference('requestedPath');
+  const [isReady, setReady] = useState(false);
+
+  useEffect(() => {
+    if (!isReady || !requestedPath) return;
+    setPreferences({ requestedPath: null });
+    const current = navigation.getCurrentRoute();
+    const isThere =
+      JSON.stringify(routeAt(requestedPath)) ===
+      JSON.stringify({ name: current?.name, params: current?.params });
+    if (!isThere) navigation.reset(stackAt(requestedPath));
+  }, [isReady, navigation, requestedPath]);
+
+  return (
+    <Navigation ref={navigation} stackAt={stackAt} startAt={requestedPath} onReady={() => setReady(true)}>
+      <Navigator screenOptions={{ headerShown: false }}>
+        <Screen name="Events" component={EventsScreen} options={{ title: 'Events' }} />
+        <Screen
+          name="Event"
+          component={EventScreen}
+          getId={placeOf}
+          options={{ animation: isStacked ? 'default' : 'none' }}
+        />
+        <Screen name="Settings" component={SettingsScreen} options={{ title: 'Settings' }} />
+        <Screen name="MagicLink" component={MagicLinkScreen} />
+        <Group screenOptions={SHEET}>
+          <Screen name="Sheet" component={SheetScreen} />
+          <Screen name="NewEvent" component={NewEventSheet} options={{ title: 'Create event' }} />
+          <Screen name="Join" component={JoinSheet} options={{ title: 'Join event' }} />
+          <Screen name="Invitation" component={InvitationSheet} options={{ title: 'Invitation' }} />
+          <Screen name="SettingsSheet" component={SettingsSheet} options={{ title: 'Settings' }} />
+        </Group>
+      </Navigator>
+    </Navigation>
+  );
+}

@@ -1,0 +1,28 @@
+import { mdiEyeOutline } from '@mdi/js';
+import { useIsViewingAs, useMe, viewAsStore } from '../../hooks/useBook';
+import type { PaneKey } from '../../utils/access/panes';
+import { SharingStrip } from '../map/SharingStrip';
+import { ChangesStrip } from '../showDay/ChangesStrip';
+import { Banner } from '../ui/Banner';
+import { SyncStrip } from './SyncStatus';
+
+function ViewingAsStrip() {
+  const { displayName } = useMe();
+  const stop = { label: 'Back to mine', onPress: () => viewAsStore.setState({ viewer: null }) };
+  return (
+    <Banner mood="solid" icon={mdiEyeOutline} text={`Viewing as ${displayName}, read-only`} action={stop} />
+  );
+}
+
+/** What must stay in sight in every section, under its title. */
+export function Strips({ section }: { section: PaneKey | undefined }) {
+  const isViewingAs = useIsViewingAs();
+  return (
+    <>
+      {isViewingAs && <ViewingAsStrip />}
+      <SyncStrip />
+      <SharingStrip section={section} />
+      {!isViewingAs && <ChangesStrip section={section} />}
+    </>
+  );
+}

@@ -1,0 +1,3 @@
+export function ReceiptsSheet() {
+  return null;
+}

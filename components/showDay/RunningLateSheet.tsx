@@ -1,0 +1,3 @@
+export function RunningLateSheet() {
+  return null;
+}

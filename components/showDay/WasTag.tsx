@@ -1,0 +1,5 @@
+import type { Moment } from '../../utils/model/records';
+
+export function WasTag(_props: { moment: Moment }) {
+  return null;
+}

@@ -1,0 +1,6 @@
+import { useEventClock } from '../../hooks/useTimeline';
+
+/** A component of its own, so that the passing minute redraws nothing else. */
+export function EventClock() {
+  return <>{useEventClock()}</>;
+}

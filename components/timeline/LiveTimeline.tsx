@@ -1,0 +1,92 @@
+import { mdiCrosshairsGps } from '@mdi/js';
+import { useMemo, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useZone } from '../../hooks/useBook';
+import { useNow } from '../../hooks/useNow';
+import { useTimeline } from '../../hooks/useTimeline';
+import type { Moment } from '../../utils/model/records';
+import { formatDay } from '../../utils/time/format';
+import { nowAndNext, phaseOf, type Span } from '../../utils/timeline/nowAndNext';
+import { groupByDay } from '../../utils/timeline/order';
+import type { DueTask } from '../../utils/timeline/schedule';
+import { NotificationsHint } from '../reminders/NotificationsHint';
+import { ReceiptsBanner } from '../showDay/ReceiptsBanner';
+import { Button } from '../ui/Button';
+import { GroupedList, withHeadings } from '../ui/GroupedList';
+import { Column } from '../ui/layout';
+import { DueTaskRow, MomentRow } from './MomentRow';
+import { NowAndNextCards } from './NowAndNextCards';
+import { useFollowedRow } from './useFollowedRow';
+
+type Entry = Moment | { id: string; startsAt: string; allDay: false; task: DueTask };
+
+interface Props {
+  /** In time order. */
+  moments: Moment[];
+  tasks?: DueTask[];
+  filter?: ReactNode;
+}
+
+/** Now and Next above a list by production day, which opens at now and follows the show. */
+export function LiveTimeline({ moments, tasks, filter }: Props) {
+  const zone = useZone();
+  const now = useNow();
+  const { spans } = useTimeline();
+  const entries = useMemo(() => {
+    const due = (tasks ?? []).map((task): Entry => ({
+      id: task.id,
+      startsAt: task.dueAt,
+      allDay: false,
+      task,
+    }));
+    const days = groupByDay<Entry>([...moments, ...due], zone);
+    return withHeadings(days.map(({ day, moments: items }) => ({ heading: formatDay(day), items })));
+  }, [moments, tasks, zone]);
+
+  const live = useMemo(() => nowAndNext(moments, spans, now), [moments, spans, now]);
+  const liveId = (live.running[0] ?? live.next[0])?.id;
+  const hasBegun = moments.some(
+    (moment) => !moment.allDay && phaseOf(spans.get(moment.id) as Span, now) !== 'later',
+  );
+  const { listProps, isAway, returnToRow } = useFollowedRow<Entry>(
+    hasBegun ? entries.findIndex(({ id }) => id === liveId) : -1,
+  );
+
+  return (
+    <>
+      <NowAndNextCards {...live} spans={spans} now={now} />
+      <ReceiptsBanner />
+      <NotificationsHint />
+      {filter}
+      <Column fill>
+        <GroupedList
+          {...listProps}
+          entries={entries}
+          extraData={now}
+          contentContainerStyle={styles.clearOfButton}
+          renderRow={(entry) =>
+            'task' in entry ? (
+              <DueTaskRow task={entry.task} />
+            ) : (
+              <MomentRow moment={entry} phase={phaseOf(spans.get(entry.id) as Span, now)} />
+            )
+          }
+        />
+        {isAway && (
+          <Button
+            kind="primary"
+            icon={mdiCrosshairsGps}
+            label="Back to now"
+            onPress={returnToRow}
+            style={styles.back}
+          />
+        )}
+      </Column>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  clearOfButton: { paddingBottom: 72 },
+  back: { position: 'absolute', bottom: 12, alignSelf: 'center' },
+});

@@ -1,0 +1,34 @@
+import { mdiAccountClockOutline } from '@mdi/js';
+import { useMemo } from 'react';
+import { useMe, useRecords } from '../../hooks/useBook';
+import { useTimeline } from '../../hooks/useTimeline';
+import { scheduleOf } from '../../utils/timeline/schedule';
+import { useGo } from '../shell/useGo';
+import { Button } from '../ui/Button';
+import { EmptyState } from '../ui/EmptyState';
+import { Page } from '../ui/Page';
+import { EventClock } from './EventClock';
+import { LiveTimeline } from './LiveTimeline';
+
+export function ScheduleScreen() {
+  const { userId } = useMe();
+  const { moments } = useTimeline();
+  const tasks = useRecords('tasks');
+  const go = useGo();
+  const mine = useMemo(() => scheduleOf(userId, moments, tasks), [userId, moments, tasks]);
+  return (
+    <Page title="My schedule" subtitle={<EventClock />}>
+      {mine.moments.length + mine.tasks.length > 0 ? (
+        <LiveTimeline {...mine} />
+      ) : (
+        <EmptyState
+          icon={mdiAccountClockOutline}
+          title="Nothing on your schedule yet"
+          text="Moments you are assigned to, and your tasks that have a due date, appear here."
+        >
+          <Button label="See the whole timeline" onPress={() => go.section('timeline')} />
+        </EmptyState>
+      )}
+    </Page>
+  );
+}

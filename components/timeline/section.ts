@@ -1,0 +1,16 @@
+import { ReceiptsSheet } from '../showDay/ReceiptsSheet';
+import { RunningLateSheet } from '../showDay/RunningLateSheet';
+import type { SectionModule } from '../shell/SectionModule';
+import { ImportSheet } from './import/ImportSheet';
+import { MomentEditor } from './MomentEditor';
+import { MomentSheet } from './MomentSheet';
+import { ScheduleScreen } from './ScheduleScreen';
+import { TimelineScreen } from './TimelineScreen';
+
+export const timelineSection: SectionModule = {
+  Screen: TimelineScreen,
+  sheets: { moment: MomentSheet },
+  editorSheets: { edit: MomentEditor, import: ImportSheet, late: RunningLateSheet, receipts: ReceiptsSheet },
+};
+
+export const scheduleSection: SectionModule = { Screen: ScheduleScreen };

@@ -1,0 +1,55 @@
+import type { FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, useState } from 'react';
+import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
+import type { Listed } from '../ui/GroupedList';
+
+/** Less than this is a tremor, not someone looking elsewhere. */
+const SCROLLED_AWAY = 40;
+
+/** Keeps a row near the top of a list until the person scrolls away. An index of -1 follows nothing. */
+export function useFollowedRow<Item>(rowIndex: number) {
+  // The row before stays in sight, for context.
+  const index = Math.max(rowIndex - 1, 0);
+  const hasRow = rowIndex >= 0;
+  const listRef = useRef<FlashListRef<Listed<Item>>>(null);
+  const [initialScrollIndex] = useState(index > 1 ? index : undefined);
+  const [isLoaded, setLoaded] = useState(false);
+  const [isAway, setAway] = useState(false);
+  /** Where following left the list; null while it is moving there. */
+  const restingAt = useRef<number | null>(0);
+
+  useEffect(() => {
+    const list = listRef.current;
+    if (!list || !isLoaded || isAway || !hasRow) return;
+    restingAt.current = null;
+    let timer: ReturnType<typeof setTimeout>;
+    void list.scrollToIndex({ index }).then(() => {
+      timer = setTimeout(
+        () => (restingAt.current = listRef.current?.getAbsoluteLastScrollOffset() ?? 0),
+        200,
+      );
+    });
+    return () => clearTimeout(timer);
+  }, [index, hasRow, isAway, isLoaded]);
+
+  function onScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
+    if (
+      isLoaded &&
+      restingAt.current !== null &&
+      Math.abs(nativeEvent.contentOffset.y - restingAt.current) > SCROLLED_AWAY
+    )
+      setAway(true);
+  }
+
+  return {
+    listProps: {
+      listRef,
+      initialScrollIndex,
+      onScroll,
+      onLoad: () => setLoaded(true),
+      onScrollBeginDrag: () => setAway(true),
+    },
+    isAway: isAway && hasRow,
+    returnToRow: () => setAway(false),
+  };
+}

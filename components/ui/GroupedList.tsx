@@ -1,0 +1,72 @@
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { ReactElement, Ref } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Card } from './layout';
+import { Text } from './Text';
+import { usePalette } from './theme';
+
+export interface Heading {
+  id: string;
+  heading: string;
+}
+
+export type Listed<Item> = Item | Heading;
+
+export const isHeading = (entry: object): entry is Heading => 'heading' in entry;
+
+/** Flattens groups for `GroupedList`, leaving out the empty ones. Memoise the result. */
+export const withHeadings = <Item,>(
+  groups: readonly { heading: string; items: readonly Item[] }[],
+): Listed<Item>[] =>
+  groups.flatMap(({ heading, items }, index) =>
+    items.length > 0 ? [{ id: `heading ${index}`, heading }, ...items] : [],
+  );
+
+interface Props<Item> extends Omit<FlashListProps<Listed<Item>>, 'data' | 'renderItem'> {
+  entries: Listed<Item>[];
+  /** Rows are recycled: give them no state of their own. */
+  renderRow(item: Item): ReactElement;
+  listRef?: Ref<FlashListRef<Listed<Item>>>;
+}
+
+const keyOf = (entry: { id: string }) => entry.id;
+const typeOf = (entry: object) => (isHeading(entry) ? 'heading' : 'row');
+
+/** A card that fills the pane with a list of any length; only what is on screen is drawn. */
+export function GroupedList<Item extends { id: string }>({
+  entries,
+  renderRow,
+  listRef,
+  ...rest
+}: Props<Item>) {
+  const { line, surface } = usePalette();
+  return (
+    <Card fill>
+      <FlashList
+        ref={listRef}
+        data={entries}
+        keyExtractor={keyOf}
+        getItemType={typeOf}
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={{ disabled: true }}
+        renderItem={({ item }) => (
+          <View style={[styles.entry, { borderColor: line, backgroundColor: surface }]}>
+            {isHeading(item) ? (
+              <Text kind="group" role="heading" aria-level={2} style={styles.heading}>
+                {item.heading}
+              </Text>
+            ) : (
+              renderRow(item)
+            )}
+          </View>
+        )}
+        {...rest}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  entry: { borderBottomWidth: 1 },
+  heading: { paddingHorizontal: 18, paddingTop: 14, paddingBottom: 10 },
+});

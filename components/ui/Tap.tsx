@@ -1,0 +1,26 @@
+import type { ReactNode } from 'react';
+import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import { usePalette } from './theme';
+
+interface Props extends Omit<PressableProps, 'style' | 'children'> {
+  style?: StyleProp<ViewStyle>;
+  children: ReactNode;
+}
+
+/** Anything that can be pressed, and shows that it was. Lighter than Paper's ripple, which counts in long lists. */
+export function Tap({ style, role = 'button', disabled, ...rest }: Props) {
+  const { inset } = usePalette();
+  return (
+    <Pressable
+      {...rest}
+      role={role}
+      disabled={disabled}
+      style={({ pressed, hovered }) => [
+        (pressed || hovered) && !disabled && { backgroundColor: inset },
+        style,
+        pressed && { opacity: 0.7 },
+        disabled && { opacity: 0.45 },
+      ]}
+    />
+  );
+}

@@ -1,0 +1,28 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useRef } from 'react';
+import { useConfirm } from './useConfirm';
+
+/** Asks before a screen with typed text is left, by any way. `leave` goes without asking, as after a save. */
+export function useLeaveGuard(hasDraft: boolean) {
+  const navigation = useNavigation();
+  const { confirm, dialog } = useConfirm();
+  const isDone = useRef(false);
+
+  usePreventRemove(hasDraft, async ({ data }) => {
+    const question = {
+      title: 'Discard your changes?',
+      confirm: 'Discard',
+      cancel: 'Keep editing',
+      danger: true,
+    };
+    if (isDone.current || (await confirm(question))) navigation.dispatch(data.action);
+  });
+
+  return {
+    dialog,
+    leave(go: () => void = () => navigation.isFocused() && navigation.goBack()) {
+      isDone.current = true;
+      go();
+    },
+  };
+}

@@ -1,0 +1,10 @@
+import { useEffect } from 'react';
+import { keepScreenOn } from '../lib/device/keepScreenOn';
+import { setPreferences, usePreference } from './usePreference';
+
+/** Keeps the screen on while the calling screen shows, if the person has asked for that. */
+export function useKeepAwake() {
+  const isOn = usePreference('keepAwake');
+  useEffect(() => (isOn ? keepScreenOn() : undefined), [isOn]);
+  return { isOn, toggle: () => setPreferences({ keepAwake: !isOn }) };
+}

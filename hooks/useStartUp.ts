@@ -1,0 +1,40 @@
+import { useEffect } from 'react';
+import { probe, watchConnection } from '../lib/api/connection';
+import { canChooseServer } from '../lib/device/defaultServer';
+import { installOffline } from '../lib/device/installOffline';
+import { notify } from '../lib/notices';
+import { setPreferences } from '../lib/preferences';
+import { refreshServerInfo } from '../lib/session/auth';
+import { restoreSession } from '../lib/session/lifecycle';
+import { sessionStore } from '../lib/session/store';
+import { useOnline } from './useSession';
+import { usePreference } from './usePreference';
+
+export { reloadAppAsync as restartApp } from 'expo';
+
+/** False until the device's storage has said who is signed in. */
+export function useStartUp(): boolean {
+  useEffect(() => {
+    watchConnection();
+    void restoreSession();
+    installOffline((run) =>
+      notify({ text: 'A new version is ready.', action: { label: 'Reload', run }, sticky: true }),
+    );
+  }, []);
+  return sessionStore((session) => session.started);
+}
+
+/** The server that the sign-in screen talks to. */
+export function useServerChoice() {
+  const server = usePreference('server');
+  const online = useOnline();
+  useEffect(() => {
+    if (server && online) refreshServerInfo().catch(() => undefined);
+  }, [server, online]);
+
+  function choose(address: string): void {
+    setPreferences({ server: address, serverInfo: null });
+    void probe();
+  }
+  return { server, choose: canChooseServer ? choose : undefined };
+}

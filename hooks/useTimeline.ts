@@ -1,0 +1,42 @@
+import { useMemo } from 'react';
+import { deviceZone } from '../lib/device/deviceZone';
+import type { Book } from '../utils/model/book';
+import type { Moment } from '../utils/model/records';
+import { zoneCity } from '../utils/time/format';
+import { clockIn, offsetAt } from '../utils/time/zone';
+import { spansOf, type Span } from '../utils/timeline/nowAndNext';
+import { byStart } from '../utils/timeline/order';
+import { alphabetically } from '../utils/words';
+import { useBook, useZone } from './useBook';
+import { useNow } from './useNow';
+
+export interface Timeline {
+  /** In time order. */
+  moments: Moment[];
+  spans: Map<string, Span>;
+  tracks: string[];
+}
+
+const timelines = new WeakMap<Book['moments'], { zone: string; timeline: Timeline }>();
+
+/** Worked out once per change of the moments, however many screens ask. */
+export const useTimeline = (): Timeline =>
+  useBook(({ moments: byId, event: { timeZone: zone } }) => {
+    const known = timelines.get(byId);
+    if (known?.zone === zone) return known.timeline;
+    const moments = Object.values(byId).sort(byStart);
+    const tracks = [...new Set(moments.flatMap(({ track }) => track ?? []))].sort(alphabetically);
+    const timeline = { moments, tracks, spans: spansOf(moments, zone) };
+    timelines.set(byId, { zone, timeline });
+    return timeline;
+  });
+
+/** "18:42 in Paris", and a word more when this device's own clock reads otherwise. */
+export function useEventClock(): string {
+  const zone = useZone();
+  const now = useNow();
+  return useMemo(() => {
+    const isElsewhere = offsetAt(now, deviceZone()) !== offsetAt(now, zone);
+    return `${clockIn(now, zone)} in ${zoneCity(zone)}${isElsewhere ? ` · All times are ${zoneCity(zone)} time` : ''}`;
+  }, [now, zone]);
+}

@@ -1,0 +1,4 @@
+// The system starts these without any screen, so they are defined before React is.
+import './location/backgroundTask';
+import './notifications/backgroundTask';
+import './services';

@@ -1,0 +1,2 @@
+export const defaultServer: string = window.location.origin;
+export const canChooseServer: boolean = false;

@@ -1,0 +1,19 @@
+import { create } from 'zustand';
+
+export interface Notice {
+  text: string;
+  action?: { label: string; run(): unknown };
+  /** Stays until dismissed: for what the person must not miss. */
+  sticky?: boolean;
+}
+
+export const noticeStore = create<{ queue: Notice[] }>(() => ({ queue: [] }));
+
+/** A line at the foot of the screen. It replaces a passing one, and waits behind a sticky one. */
+export const notify = (notice: Notice): void =>
+  noticeStore.setState(({ queue }) => ({
+    queue: [...queue.filter(({ sticky, text }) => sticky && text !== notice.text), notice],
+  }));
+
+export const dismissNotice = (notice: Notice): void =>
+  noticeStore.setState(({ queue }) => ({ queue: queue.filter((other) => other !== notice) }));

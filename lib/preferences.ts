@@ -1,0 +1,46 @@
+import { create } from 'zustand';
+import type { ServerInfo } from '../utils/model/live';
+import { defaultServer } from './device/defaultServer';
+import { storage } from './device/storage';
+
+/** Belongs to the device, whoever is signed in, so it holds nothing of anyone's events. */
+export interface Preferences {
+  theme: 'system' | 'light' | 'dark';
+  keepAwake: boolean;
+  /** The country last chosen for a phone number. */
+  phoneCountry: string | null;
+  server: string;
+  serverInfo: ServerInfo | null;
+  /** A screen to show once someone is signed in, such as an invitation or a tapped notification. */
+  requestedPath: string | null;
+}
+
+const KEY = 'device/preferences';
+
+export const preferenceStore = create<Preferences>(() => ({
+  theme: 'system',
+  keepAwake: false,
+  phoneCountry: null,
+  server: defaultServer,
+  serverInfo: null,
+  requestedPath: null,
+}));
+
+let chosen: Partial<Preferences> = {};
+
+export async function loadPreferences(): Promise<void> {
+  chosen = { ...(JSON.parse((await storage.read(KEY)) ?? '{}') as Partial<Preferences>), ...chosen };
+  preferenceStore.setState(chosen);
+}
+
+export function setPreferences(changes: Partial<Preferences>): void {
+  chosen = { ...chosen, ...changes };
+  preferenceStore.setState(changes);
+  // A full disk costs only the memory of a preference, and saving the book reports it.
+  storage.write([[KEY, JSON.stringify(chosen)]]).catch(() => undefined);
+}
+
+export const serverUrl = (path: string): string => preferenceStore.getState().server + path;
+
+/** Shows a screen by its address, as soon as someone is signed in. */
+export const openPath = (path: string): void => setPreferences({ requestedPath: path });

@@ -1,0 +1,15 @@
+const { join } = require('node:path');
+const { getDefaultConfig } = require('expo/metro-config');
+
+const config = getDefaultConfig(__dirname);
+const escaped = (path) => path.replace(/[\\^$.*+?()[\]{}|]/g, '\\$&');
+
+// Metro would otherwise watch the server's data and every build's output.
+config.resolver.blockList = [
+  ...[config.resolver.blockList].flat(),
+  ...['data', 'data-demo', 'dist', '.cache', 'test-results'].map(
+    (folder) => new RegExp(`^${escaped(join(__dirname, folder))}[\\\\/]`),
+  ),
+];
+
+module.exports = config;
