@@ -23,7 +23,7 @@ const onPhone = (platform) => ({
   preset: `jest-expo/${platform}`,
   testMatch: tests('native'),
   modulePathIgnorePatterns,
-  setupFilesAfterEnv: ['<rootDir>/__tests__/support/nativeSetup.tsx'],
+  setupFilesAfterEnv: ['<rootDir>/__tests__/support/nativeSetup.js'],
   transformIgnorePatterns: [
     '/node_modules/(?!(.*react-native|expo|@expo|@react-navigation|@shopify|@borewit|axios|@hookform|ical\\.js|read-excel-file))',
   ],

@@ -1,4 +1,3 @@
-/* Stand-ins for the native modules that every screen reaches. A test of one door mocks that door's module itself. */
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
