@@ -1,0 +1,65 @@
+import { SECTIONS } from '../../../utils/model/people';
+import { client, GALA, newEvent, pdf, signUp, uploadForm } from '../../support/client';
+
+/** In the name of everything that an event holds. No refusal may contain it. */
+export const SECRET = 'SECRET';
+
+const levels = (level) => Object.fromEntries(SECTIONS.map((section) => [section, level]));
+const everything = { perms: levels('edit'), canChat: true, onMap: true };
+
+export const SAMPLES = {
+  contacts: { name: `${SECRET} contact` },
+  venues: { name: `${SECRET} venue`, address: `${SECRET} street` },
+  folders: { name: `${SECRET} folder` },
+  moments: { title: `${SECRET} moment`, startsAt: GALA.startAt },
+  tasks: { title: `${SECRET} task` },
+};
+
+/** An event that is under way, and `add(kind, fields)` to put a record in it as its owner. */
+export async function smallWorld(url) {
+  const day = 86_400_000;
+  const span = {
+    startAt: new Date(Date.now() - day).toISOString(),
+    endAt: new Date(Date.now() + day).toISOString(),
+  };
+  const world = await newEvent(url, { name: `${SECRET} gala`, ...span }, `${SECRET} owner`);
+  const add = (kind, fields = {}) =>
+    world.owner.post(
+      `${world.path}/${kind}`,
+      kind === 'documents'
+        ? uploadForm(`${SECRET}.pdf`, pdf(SECRET), fields)
+        : { ...SAMPLES[kind], ...fields },
+    );
+  return { ...world, url, add };
+}
+
+/** One person for each way of having, or nearly having, what a route needs. */
+export async function castOf(world) {
+  const { addMember, owner, path, url } = world;
+  const removed = await addMember('Removed', 'team', everything);
+  await owner.delete(`${path}/members/${removed.memberId}`);
+  const invited = await signUp(url, 'Invited');
+  await owner.post(`${path}/invitations`, { emails: [invited.email], role: 'team' });
+  const signedOut = await addMember('Signed out', 'team', everything);
+  await signedOut.post('/api/auth/sign-out');
+
+  const lacking = {
+    chat: await addMember('No chat', 'team', { ...everything, canChat: false }),
+    map: await addMember('No map', 'team', { ...everything, onMap: false }),
+  };
+  for (const section of SECTIONS) {
+    lacking[section] = await addMember(`No ${section}`, 'team', {
+      ...everything,
+      perms: { ...levels('edit'), [section]: 'none' },
+    });
+  }
+  return {
+    strangers: { anonymous: client(url), forged: client(url, 'x'.repeat(43)), signedOut },
+    removed,
+    invited,
+    lacking,
+    editor: await addMember('Editor', 'team', everything),
+    viewer: await addMember('Viewer', 'team', { ...everything, perms: levels('view') }),
+    bare: await addMember('Bare', 'team', { perms: levels('none'), canChat: false, onMap: false }),
+  };
+}
