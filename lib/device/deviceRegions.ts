@@ -1,0 +1,3 @@
+import { getLocales } from 'expo-localization';
+
+export const deviceRegions = (): (string | null)[] => getLocales().map(({ regionCode }) => regionCode);
