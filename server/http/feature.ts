@@ -1,7 +1,6 @@
 import { sql } from 'kysely';
 import type { ServerInfo } from '../../utils/model/live';
 import type { Feature } from '../context';
-import { openApi } from './openApi';
 
 export const serviceFeature: Feature = (api, { db, settings, mail, publicUrl }) => {
   api.open('GET /api/health', { summary: 'Answers 200 when the server is ready' }, async () => {
@@ -20,6 +19,6 @@ export const serviceFeature: Feature = (api, { db, settings, mail, publicUrl }) 
   api.open(
     'GET /api/openapi.json',
     { summary: 'This description' },
-    () => (description ??= openApi(api.routes)),
+    async () => (description ??= (await import('./openApi')).openApi(api.routes)),
   );
 };

@@ -1,6 +1,10 @@
 import { convertSchema } from '@sodaru/yup-to-json-schema';
 import { version } from '../../package.json';
 import type { RouteInfo } from './Api';
+import { REPLIES } from './replies';
+import { ref, REPLY_SCHEMAS } from './replySchemas';
+
+const json = (schema: object) => ({ content: { 'application/json': { schema } } });
 
 function describeNeed(needs: RouteInfo['needs']): string {
   return `Needs: ${typeof needs === 'string' ? needs : `${needs[1]} on ${needs[0]}`}.`;
@@ -13,7 +17,15 @@ function requestBody({ body, upload }: RouteInfo) {
     properties: { file: { type: 'string', format: 'binary' } },
   };
   if (upload) return { content: { 'multipart/form-data': { schema: file } } };
-  return body && { content: { 'application/json': { schema: convertSchema(body) } } };
+  return body && json(convertSchema(body));
+}
+
+function responses({ method, path }: RouteInfo) {
+  const reply = REPLIES[`${method} ${path}`];
+  return {
+    ...(reply ? { 200: { description: 'Done', ...json(reply) } } : { '2XX': { description: 'Done' } }),
+    default: { description: 'Refused or failed', ...json(ref('Error')) },
+  };
 }
 
 export function openApi(routes: RouteInfo[]): object {
@@ -31,16 +43,13 @@ export function openApi(routes: RouteInfo[]): object {
       security: route.needs === 'nothing' ? [] : [{ bearer: [] }],
       parameters: [...inPath, ...inQuery].map((parameter) => ({ ...parameter, schema: { type: 'string' } })),
       requestBody: requestBody(route),
-      responses: {
-        '2XX': { description: 'Done' },
-        default: { description: '{error: {code, message, field?}}' },
-      },
+      responses: responses(route),
     };
   }
   return {
     openapi: '3.1.0',
     info: { title: 'Production Book', version },
-    components: { securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } } },
+    components: { schemas: REPLY_SCHEMAS, securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } } },
     paths,
   };
 }

@@ -1,0 +1,35 @@
+import type { SectionKind } from '../../utils/model/book';
+import { RECORD_SCHEMAS } from '../../utils/model/recordSchemas';
+import { ID, listOf, objectOf, orNull, RECORD_NAMES, ref, TEXT } from './replySchemas';
+
+const E = '/api/events/:eventId';
+const signedIn = objectOf({ token: TEXT, user: ref('User') });
+
+const sectionReplies = (Object.keys(RECORD_SCHEMAS) as SectionKind[]).flatMap((kind) => {
+  const record = ref(RECORD_NAMES[kind]);
+  return [
+    [`GET ${E}/${kind}`, listOf(record)],
+    [`POST ${E}/${kind}`, record],
+    [`PATCH ${E}/${kind}/:id`, record],
+  ] as const;
+});
+
+/** What each route answers with 200. */
+export const REPLIES: Record<string, object> = {
+  'POST /api/auth/sign-up': signedIn,
+  'POST /api/auth/sign-in': signedIn,
+  'POST /api/auth/magic-link/use': signedIn,
+  'GET /api/me': ref('User'),
+  'GET /api/events': listOf(ref('EventSummary')),
+  'POST /api/events': ref('EventSummary'),
+  'POST /api/join': ref('Membership'),
+  [`PATCH ${E}`]: ref('EventSummary'),
+  [`POST ${E}/invite-code`]: ref('EventSummary'),
+  [`POST ${E}/invitations`]: listOf({ allOf: [ref('Membership'), objectOf({ link: orNull(TEXT) })] }),
+  [`PATCH ${E}/members/:id`]: ref('Membership'),
+  [`GET ${E}/book`]: ref('Book'),
+  ...Object.fromEntries(sectionReplies),
+  [`POST ${E}/moments/batch`]: objectOf({ batchId: ID }),
+  [`PUT ${E}/tasks/:id/status`]: ref('Task'),
+  [`GET ${E}/documents/:id/link`]: objectOf({ url: TEXT }),
+};

@@ -1,0 +1,169 @@
+import { convertSchema } from '@sodaru/yup-to-json-schema';
+import type { AnyObject, AnyObjectSchema, ObjectSchema } from 'yup';
+import { profileSchema, signUpSchema } from '../../utils/model/accountSchemas';
+import type { Kind } from '../../utils/model/book';
+import { ERROR_STATUS } from '../../utils/model/errors';
+import { eventSchema, memberChangeSchema } from '../../utils/model/eventSchemas';
+import { GUEST_ROLES, ROLES, type Membership, type User } from '../../utils/model/people';
+import type * as Model from '../../utils/model/records';
+import { RECORD_SCHEMAS } from '../../utils/model/recordSchemas';
+
+type JsonSchema = object;
+type Properties = Record<string, JsonSchema>;
+
+export const TEXT = { type: 'string' };
+export const ID = { type: 'string', format: 'uuid' };
+const TIME = { type: 'string', format: 'date-time' };
+const FLAG = { type: 'boolean' };
+const WHOLE = { type: 'integer' };
+
+const oneOf = (values: readonly string[]) => ({ type: 'string', enum: values });
+export const orNull = (schema: JsonSchema) => ({ anyOf: [schema, { type: 'null' }] });
+export const listOf = (items: JsonSchema) => ({ type: 'array', items });
+export const ref = (name: string) => ({ $ref: `#/components/schemas/${name}` });
+
+export const objectOf = (properties: Properties, required = Object.keys(properties)) => ({
+  type: 'object',
+  properties,
+  required,
+});
+
+/** The fields that a request gives, as its yup schema has them, so a reply adds only what the server sets. */
+const given = <Fields extends AnyObject>(schema: ObjectSchema<Fields>) =>
+  convertSchema(schema as AnyObjectSchema).properties as Record<keyof Fields, JsonSchema>;
+
+/** Does not compile when the model has a field that is not described. */
+const fieldsOf = <T>(properties: Record<keyof T, JsonSchema>): Properties => properties;
+
+const inBook = { id: ID, eventId: ID, updatedAt: TIME };
+
+const event = fieldsOf<Model.EventInfo>({
+  ...given(eventSchema),
+  ownerId: ID,
+  inviteCode: orNull(TEXT),
+  inviteCodeRole: orNull(oneOf(GUEST_ROLES)),
+  inviteCodeExpiresAt: orNull(TIME),
+  createdAt: TIME,
+  updatedAt: TIME,
+});
+
+const membership = fieldsOf<Membership>({
+  ...inBook,
+  userId: orNull(ID),
+  role: oneOf(ROLES),
+  status: oneOf(['invited', 'active', 'removed']),
+  displayName: TEXT,
+  photoUrl: orNull(TEXT),
+  joinedAt: orNull(TIME),
+  perms: orNull(given(memberChangeSchema).perms),
+  canChat: orNull(FLAG),
+  onMap: orNull(FLAG),
+  ownTasksOnly: orNull(FLAG),
+  email: orNull(TEXT),
+  phone: orNull(TEXT),
+  invitedEmail: orNull(TEXT),
+  invitation: orNull(TEXT),
+  joinedByCode: orNull(FLAG),
+});
+
+/** The name of each kind's schema. */
+export const RECORD_NAMES: Record<Kind, string> = {
+  members: 'Member',
+  contacts: 'Contact',
+  venues: 'Venue',
+  folders: 'Folder',
+  documents: 'Document',
+  moments: 'Moment',
+  tasks: 'Task',
+  reminders: 'ReminderChoice',
+};
+
+const byKind = (describe: (name: string) => JsonSchema): Properties =>
+  Object.fromEntries(Object.entries(RECORD_NAMES).map(([kind, name]) => [kind, describe(name)]));
+
+export const REPLY_SCHEMAS: Properties = {
+  Error: objectOf({
+    error: objectOf(
+      {
+        code: oneOf(Object.entries(ERROR_STATUS).flatMap(([code, status]) => (status ? [code] : []))),
+        message: TEXT,
+        field: TEXT,
+      },
+      ['code', 'message'],
+    ),
+  }),
+  User: objectOf(
+    fieldsOf<User>({
+      ...given(profileSchema),
+      id: ID,
+      email: given(signUpSchema).email,
+      emailProven: FLAG,
+      hasPassword: FLAG,
+      photoUrl: orNull(TEXT),
+      createdAt: TIME,
+      updatedAt: TIME,
+    }),
+  ),
+  Event: objectOf(event),
+  EventSummary: objectOf({ ...event, role: oneOf(ROLES) }),
+  Membership: objectOf(membership),
+  Member: {
+    description: 'Details are null unless the caller is the owner or this member.',
+    ...objectOf({ ...membership, takesTasks: orNull(FLAG) }),
+  },
+  Contact: objectOf(fieldsOf<Model.Contact>({ ...inBook, ...given(RECORD_SCHEMAS.contacts) })),
+  Venue: objectOf(fieldsOf<Model.Venue>({ ...inBook, ...given(RECORD_SCHEMAS.venues) })),
+  Folder: objectOf(fieldsOf<Model.Folder>({ ...inBook, ...given(RECORD_SCHEMAS.folders) })),
+  Moment: objectOf(fieldsOf<Model.Moment>({ ...inBook, ...given(RECORD_SCHEMAS.moments) })),
+  Document: objectOf(
+    fieldsOf<Model.BookDocument>({
+      ...inBook,
+      ...given(RECORD_SCHEMAS.documents),
+      mimeType: TEXT,
+      sizeBytes: WHOLE,
+      fileId: ID,
+      uploadedBy: ID,
+      uploadedAt: TIME,
+    }),
+  ),
+  Task: objectOf(
+    fieldsOf<Model.Task>({
+      ...inBook,
+      ...given(RECORD_SCHEMAS.tasks),
+      status: oneOf(['open', 'done']),
+      doneBy: orNull(ID),
+      doneAt: orNull(TIME),
+      statusBy: orNull(ID),
+      statusAt: orNull(TIME),
+      createdBy: ID,
+      createdAt: TIME,
+    }),
+  ),
+  ReminderChoice: objectOf(
+    fieldsOf<Model.ReminderChoice>({
+      ...inBook,
+      id: TEXT,
+      userId: ID,
+      momentId: ID,
+      enabled: FLAG,
+      minutesBefore: orNull(WHOLE),
+    }),
+  ),
+  Book: {
+    description: 'Whole when `reset` is true. Otherwise whatever did not change is absent.',
+    ...objectOf(
+      {
+        cursor: TEXT,
+        reset: FLAG,
+        event: ref('Event'),
+        me: ref('Membership'),
+        ...byKind((name) => listOf(ref(name))),
+        removed: objectOf(
+          byKind(() => listOf(TEXT)),
+          [],
+        ),
+      },
+      ['cursor', 'reset', 'removed'],
+    ),
+  },
+};
