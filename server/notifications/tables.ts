@@ -1,3 +1,35 @@
+import type { PushPlatform } from '../../utils/reminders/deviceReport';
 import type { Migration } from '../database/tables';
 
-export const notificationMigrations: Migration[] = [];
+declare module '../database/tables' {
+  interface Tables {
+    /** A phone or tablet that takes pushes. It belongs to one sign-in, and is deleted with it. */
+    devices: {
+      tokenHash: string;
+      userId: string;
+      platform: PushPlatform;
+      pushToken: string;
+      utcOffsetMinutes: number;
+      /** The reminders that the device rings by itself: a list of `Held`. */
+      scheduled: string;
+    };
+    /** How far the scheduler has got in each event. */
+    reminderClocks: { eventId: string; revision: number; doneUntil: number; nextAt: number | null };
+  }
+}
+
+export const notificationMigrations: Migration[] = [
+  {
+    name: 'notifications-1',
+    statements: [
+      `create table devices (
+        "tokenHash" text primary key references sessions on delete cascade, "userId" text not null,
+        platform text not null, "pushToken" text not null unique, "utcOffsetMinutes" integer not null,
+        scheduled text not null)`,
+      `create index devices_by_user on devices ("userId")`,
+      `create table "reminderClocks" (
+        "eventId" text primary key references events on delete cascade, revision bigint not null,
+        "doneUntil" bigint not null, "nextAt" bigint)`,
+    ],
+  },
+];

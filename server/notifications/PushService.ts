@@ -1,0 +1,34 @@
+import type { NotificationChoices } from '../../utils/model/people';
+
+export type Topic = keyof NotificationChoices;
+
+export interface Alert {
+  topic: Topic;
+  title: string;
+  body: string;
+  /** The screen that a tap opens. */
+  path: string;
+  /** At most 64 bytes. An alert replaces an earlier one with the same tag. */
+  tag: string;
+  /** A reminder's fire time, by which an open app knows one that it has already rung. */
+  fireAt?: number;
+}
+
+export interface PushMessage {
+  /** Without one, the push shows nothing and only wakes the app. */
+  alert?: Alert;
+  /** How long the service keeps it for a device that is out of reach. */
+  lifetimeMs: number;
+}
+
+/** `refused` says why this message will never be taken; `dead` means the token never will be again. */
+export type Outcome = 'sent' | 'dead' | { refused: string };
+
+export interface PushService {
+  /** Throws when trying again later may work. No error holds the token or the text. */
+  send(pushToken: string, message: PushMessage): Promise<Outcome>;
+  close(): Promise<void>;
+}
+
+/** What the app reads from a notification. */
+export const dataOf = ({ path, tag, fireAt }: Alert) => ({ path, tag, fireAt });

@@ -1,0 +1,36 @@
+import type { EventInfo, Task } from '../../utils/model/records';
+import { taskPath } from '../../utils/reminders/paths';
+import { DAY } from '../../utils/time/days';
+import { formatDay } from '../../utils/time/format';
+import { clockIn, dayIn } from '../../utils/time/zone';
+import { dotted } from '../../utils/words';
+import type { Draft } from '../book/Draft';
+import type { Context } from '../context';
+import { queuePush } from './push';
+
+/** With its date, since the push may be read tomorrow. */
+const describeDue = ({ dueAt }: Task, { timeZone }: EventInfo) =>
+  dueAt && `Due ${formatDay(dayIn(dueAt, timeZone), 'EEE d MMM')}, ${clockIn(dueAt, timeZone)}`;
+
+/** Tells people of a task that someone else has just given them. */
+export function announceTasks(context: Context, draft: Draft): void {
+  const { author, event } = draft;
+  for (const { before, after: task } of draft.changesOf('tasks')) {
+    const isNew = (userId: string) => userId !== author?.userId && !before?.assigneeIds.includes(userId);
+    const userIds = task?.assigneeIds.filter(isNew) ?? [];
+    if (!task || userIds.length === 0) continue;
+    draft.effect((trx) =>
+      queuePush(context, trx, {
+        eventId: event.id,
+        userIds,
+        topic: 'tasks',
+        title: `New task: ${task.title}`,
+        body: dotted(author && `From ${author.displayName}`, describeDue(task, event), event.name),
+        path: taskPath(event.id, task.id),
+        collapseKey: task.id,
+        lifetimeMs: DAY,
+        taskId: task.id,
+      }),
+    );
+  }
+}

@@ -1,0 +1,85 @@
+import { createHash } from 'node:crypto';
+import type { NotificationChoices } from '../../utils/model/people';
+import type { DeviceReport } from '../../utils/reminders/deviceReport';
+import { reminderKey, type Reminder } from '../../utils/reminders/remindersOf';
+import { toMs } from '../../utils/time/days';
+import { signedOut, type Session } from '../accounts/sessions';
+import { notificationChoices } from '../accounts/users';
+import { inChunks } from '../database/inChunks';
+import type { Database } from '../database/openDatabase';
+import type { Db, Tables } from '../database/tables';
+
+/** A reminder that a device rings by itself. Only a digest is kept, so no text outlives its event. */
+export interface Held {
+  eventId: string;
+  fireAt: number;
+  digest: string;
+}
+
+export type Device = Omit<Tables['devices'], 'scheduled'> & {
+  held: Held[];
+  notifications: NotificationChoices;
+};
+
+export const digestOf = (reminder: Omit<Reminder, 'expiresAt'>): string =>
+  createHash('sha256').update(reminderKey(reminder)).digest('base64url').slice(0, 16);
+
+export function holds(device: Device, reminder: Reminder): boolean {
+  const digest = digestOf(reminder);
+  return device.held.some((held) => held.digest === digest);
+}
+
+/** Takes the push token from whichever sign-in had it: the device has changed hands. */
+export async function saveDevice(database: Database, session: Session, report: DeviceReport): Promise<void> {
+  const { platform, pushToken, utcOffsetMinutes = 0, scheduled = [] } = report;
+  const held = scheduled.map((reported): Held => {
+    const reminder = { ...reported, fireAt: toMs(reported.fireAt) };
+    return { eventId: reminder.eventId, fireAt: reminder.fireAt, digest: digestOf(reminder) };
+  });
+  const row = { ...session, platform, pushToken, utcOffsetMinutes, scheduled: JSON.stringify(held) };
+  const replace = async (trx: Db) => {
+    // Holds the sign-in, so that it cannot end halfway and its own reports take turns.
+    await trx
+      .updateTable('sessions')
+      .set({ userId: session.userId })
+      .where('tokenHash', '=', session.tokenHash)
+      .returning('tokenHash')
+      .executeTakeFirstOrThrow(signedOut);
+    await trx
+      .deleteFrom('devices')
+      .where('tokenHash', '=', session.tokenHash)
+      .where('pushToken', '!=', pushToken)
+      .execute();
+    await trx
+      .insertInto('devices')
+      .values(row)
+      .onConflict((conflict) => conflict.column('pushToken').doUpdateSet(row))
+      .execute();
+  };
+  await database.transaction(replace);
+}
+
+async function findDevices(db: Db, by: 'userId' | 'tokenHash', values: string[]): Promise<Device[]> {
+  const rows = await db
+    .selectFrom('devices')
+    .innerJoin('users', 'users.id', 'devices.userId')
+    .selectAll('devices')
+    .select('users.notifications')
+    .where(`devices.${by}`, 'in', values)
+    .execute();
+  return rows.map(({ scheduled, ...row }) => ({
+    ...row,
+    held: JSON.parse(scheduled) as Held[],
+    notifications: notificationChoices(row),
+  }));
+}
+
+export const findDevice = async (db: Db, tokenHash: string): Promise<Device | undefined> =>
+  (await findDevices(db, 'tokenHash', [tokenHash]))[0];
+
+export async function devicesOf(db: Db, userIds: string[]): Promise<Device[]> {
+  const devices: Device[] = [];
+  for (const chunk of inChunks([...new Set(userIds)]))
+    devices.push(...(await findDevices(db, 'userId', chunk)));
+  return devices;
+}

@@ -1,0 +1,39 @@
+import { object, string } from 'yup';
+import type { PushPlatform } from '../../utils/reminders/deviceReport';
+import { numberSetting, readSettings, urlSetting, type Environment } from '../settings';
+import { openApns } from './apns';
+import type { PushService } from './PushService';
+
+export type PushServices = Partial<Record<PushPlatform, PushService>>;
+
+const settingsSchema = object({
+  FCM_SERVICE_ACCOUNT_FILE: string(),
+  FCM_STAND_IN_PORT: numberSetting('FCM_STAND_IN_PORT', 1, 65535),
+  APNS_KEY_FILE: string(),
+  APNS_KEY_ID: string(),
+  APNS_TEAM_ID: string(),
+  APNS_TOPIC: string().default('app.productionbook'),
+  APNS_URL: urlSetting('APNS_URL', 'https', 'http').default('https://api.push.apple.com'),
+});
+
+const APNS_KEYS = ['APNS_KEY_FILE', 'APNS_KEY_ID', 'APNS_TEAM_ID'] as const;
+
+/** The service of each platform whose keys are set. */
+export async function openServices(env: Environment): Promise<PushServices> {
+  const settings = readSettings(settingsSchema, env);
+  const services: PushServices = {};
+
+  const { APNS_KEY_FILE: keyFile, APNS_KEY_ID: keyId, APNS_TEAM_ID: teamId } = settings;
+  if (keyFile && keyId && teamId) {
+    services.ios = openApns({ keyFile, keyId, teamId, topic: settings.APNS_TOPIC, url: settings.APNS_URL });
+  } else if (keyFile || keyId || teamId) {
+    throw new Error(`${APNS_KEYS.find((name) => !settings[name])} is needed with the other APNs settings`);
+  }
+
+  if (settings.FCM_SERVICE_ACCOUNT_FILE) {
+    // firebase-admin is slow to load and large in memory.
+    const { openFcm } = await import('./fcm');
+    services.android = openFcm(settings.FCM_SERVICE_ACCOUNT_FILE, settings.FCM_STAND_IN_PORT);
+  }
+  return services;
+}

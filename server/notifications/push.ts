@@ -1,0 +1,94 @@
+import { createHash } from 'node:crypto';
+import { accessFor } from '../../utils/access/access';
+import { panesOf, type PaneKey } from '../../utils/access/panes';
+import { activeMember } from '../book/admit';
+import type { BookView } from '../book/EventBook';
+import type { Context } from '../context';
+import type { Db } from '../database/tables';
+import type { Job } from '../jobs/Jobs';
+import type { DefineDelivery } from './deliveries';
+import { devicesOf, type Device } from './devices';
+import type { Topic } from './PushService';
+
+export interface Push {
+  eventId: string;
+  userIds: string[];
+  /** Decides by each person's preference, and names the section that they must have. */
+  topic: Topic;
+  title: string;
+  body: string;
+  /** The screen that a tap opens. */
+  path: string;
+  /** A push replaces an earlier one with the same event, topic and key, waiting or shown. */
+  collapseKey: string;
+  /** After this long it is dropped, wherever it is waiting. */
+  lifetimeMs: number;
+  /** The moments that the text names. It is withheld from anyone from whom one of them is hidden by then. */
+  momentIds?: string[];
+  /** The task that it announces. It is withheld unless that is still theirs and open. */
+  taskId?: string;
+}
+
+type Notice = Omit<Push, 'userIds' | 'lifetimeMs' | 'collapseKey'> & { tag: string; expiresAt: number };
+
+const PANE_OF: Record<Topic, PaneKey> = {
+  reminders: 'timeline',
+  changes: 'timeline',
+  tasks: 'tasks',
+  chat: 'chat',
+};
+
+const queues = new WeakMap<Context['jobs'], Job<{ userIds: string[]; notice: Notice }>>();
+
+/** For callers with work to do before they can queue a push. */
+export const sendsPushes = ({ jobs }: Pick<Context, 'jobs'>): boolean => queues.has(jobs);
+
+/**
+ * Pushes to every device of these people. Pass the transaction of the change that calls for it. It adds one
+ * job, or does nothing at all when no push service is set.
+ */
+export async function queuePush(context: Context, db: Db, push: Push): Promise<void> {
+  const queue = queues.get(context.jobs);
+  const { userIds, lifetimeMs, collapseKey, ...content } = push;
+  if (!queue || userIds.length === 0) return;
+  const tag = createHash('sha256').update(`${push.eventId} ${push.topic} ${collapseKey}`).digest('base64url');
+  await queue.add(db, { userIds, notice: { ...content, tag, expiresAt: context.now() + lifetimeMs } });
+}
+
+function mayReceive(book: BookView, { userId, notifications }: Device, notice: Notice): boolean {
+  const me = activeMember(book, userId);
+  if (!me || !notifications[notice.topic] || !panesOf(me).includes(PANE_OF[notice.topic])) return false;
+  if (notice.taskId) {
+    const task = book.get('tasks', notice.taskId);
+    if (task?.status !== 'open' || !task.assigneeIds.includes(userId)) return false;
+  }
+  const access = accessFor(me, book);
+  return (notice.momentIds ?? []).every((id) => {
+    const moment = book.get('moments', id);
+    return !moment || access('moments', moment) !== 'none';
+  });
+}
+
+export function startPushes(
+  { books, database, db, jobs, now }: Context,
+  defineDelivery: DefineDelivery,
+): void {
+  const delivery = defineDelivery<Notice>('push-to-device', async (notice, device) => {
+    const book = await books.read(notice.eventId);
+    if (!book || !mayReceive(book, device, notice)) return undefined;
+    return { alert: notice, lifetimeMs: notice.expiresAt - now() };
+  });
+
+  queues.set(
+    jobs,
+    jobs.define('push', async ({ userIds, notice }) => {
+      const devices = (await devicesOf(db, userIds)).filter((device) => device.notifications[notice.topic]);
+      if (devices.length === 0) return;
+      await database.transaction(async (trx) => {
+        // In one order, so that two of these cannot each hold a row that the other waits for.
+        for (const tokenHash of devices.map((device) => device.tokenHash).sort())
+          await delivery.add(trx, { tokenHash, about: notice }, { key: `${tokenHash}:${notice.tag}` });
+      });
+    }),
+  );
+}
