@@ -1,6 +1,6 @@
 import { readFile, stat } from 'node:fs/promises';
 import { parseArgs } from 'node:util';
-import { describeError, describeReading, isOutsideEvent } from '../../utils/import/describe';
+import { describeError, describeMapping, describeReading, isOutsideEvent } from '../../utils/import/describe';
 import { checkImportSize, openFile } from '../../utils/import/openSource';
 import { readSource, type SourceReading } from '../../utils/import/readSource';
 import { DATE_ORDERS } from '../../utils/import/sheet/fields';
@@ -53,14 +53,14 @@ function remarksOn(reading: SourceReading, event: EventSpan): string[] {
   ].filter((remark) => typeof remark === 'string');
 }
 
-function asText({ rows, errors, columns, mapping }: SourceReading, zone: string): string {
-  const used = columns.flatMap(({ name }, column) => (mapping[column] ? `${name} → ${mapping[column]}` : []));
+function asText(reading: SourceReading, zone: string): string {
+  const { rows, errors } = reading;
   const moments = rows.map(({ title, startsAt, endsAt, allDay, isKey }) => {
     const times = allDay ? 'all day' : clockIn(startsAt, zone) + (endsAt ? `–${clockIn(endsAt, zone)}` : '');
     return `${dayIn(startsAt, zone)}  ${times.padEnd(11)}  ${dotted(title, isKey && 'key')}`;
   });
   return [
-    ...(used.length > 0 ? [`Columns: ${used.join(', ')}`] : []),
+    ...describeMapping(reading).split('\n').filter(Boolean),
     ...moments,
     ...errors.map((error) => dotted(describeError(error), error.value)),
     `${count(rows.length, 'valid row')}, ${count(errors.length, 'error')}`,
@@ -81,7 +81,7 @@ export async function checkTimeline(args: string[]): Promise<void> {
       `No column holds the ${listOf(missing)}. Add a header row such as: title,date,start,end,key`,
     );
   }
-  if (ambiguous && !choices.dateOrder) {
+  if (ambiguous && !reading.dateOrder) {
     const [dayFirst, monthFirst] = DATE_ORDERS.map((order) => describeReading(ambiguous, order));
     throw new Error(
       `Day and month are ambiguous: “${ambiguous.text}” on line ${ambiguous.line} is ${dayFirst} with ` +

@@ -42,7 +42,10 @@ export const timelineFeature: Feature = (api, { db, jobs, now }) => {
         await api.write(call, edit, (draft, me) => {
           applyBatch({ draft, me }, call.body);
           draft.effect(async (trx) => {
-            const undo: Undo = { ...undoOf(draft), sheet: sheet && (await saveSheet(trx, draft, sheet)) };
+            const undo: Undo = {
+              ...undoOf(draft),
+              sheet: sheet && (await saveSheet(trx, draft, batchId, sheet)),
+            };
             await trx
               .insertInto('batches')
               .values({ eventId, id: batchId, createdAt: draft.now, undo: JSON.stringify(undo), undone: 0 })

@@ -32,6 +32,7 @@ export async function sheetsAsJson(db: Db, eventId: string): Promise<string> {
 export async function saveSheet(
   trx: Db,
   draft: Draft,
+  batchId: string,
   { basedOn, ...sheet }: SheetInput,
 ): Promise<SheetUndo> {
   const { eventId, revision } = draft;
@@ -41,7 +42,7 @@ export async function saveSheet(
   const before = await takeSheet(trx, eventId, sheet.id);
   const oldest = stored[SHEETS_PER_EVENT - 1];
   if (!before && oldest) await takeSheet(trx, eventId, oldest.id);
-  const data = JSON.stringify({ ...sheet, revision, updatedAt: draft.nowIso });
+  const data = JSON.stringify({ ...sheet, batchId, revision, updatedAt: draft.nowIso });
   await trx.insertInto('importedSheets').values({ eventId, id: sheet.id, revision, data }).execute();
   return { id: sheet.id, revision, before };
 }

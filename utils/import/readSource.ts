@@ -20,11 +20,21 @@ export interface SourceReading extends SheetReading {
   columns: Column[];
   mapping: Mapping;
   guessed: Field[];
+  /** The producer's own choice of first day, as opposed to one that the sheet or the event gave. */
+  chosenDay: string | null;
   /** Until these have a column, there are no rows. */
   missing: Field[];
 }
 
-const NO_ROWS = { rows: [], errors: [], skipped: [], ambiguous: null, firstDay: null };
+const NO_ROWS = {
+  chosenDay: null,
+  rows: [],
+  errors: [],
+  skipped: [],
+  ambiguous: null,
+  dateOrder: null,
+  firstDay: null,
+};
 
 const missingFrom = (mapping: Mapping) =>
   (['title', 'start'] as const).filter((field) => !mapping.includes(field));
@@ -34,13 +44,13 @@ const doubtOf = ({ mapping, guessed }: Layout) =>
   missingFrom(mapping).length * 3 +
   missingFrom(mapping.map((it) => (it && !guessed.includes(it) ? it : null))).length;
 
-/** What the preview and check-timeline show. `recall` may swap the found mapping for a remembered one. */
+/** What the preview and check-timeline show. `recall` supplies the choices that were made last time. */
 export async function readSource(
   source: Source,
   event: EventSpan,
   choices: ReadChoices,
   pace: Pace,
-  recall: (layout: Layout) => Mapping = (layout) => layout.mapping,
+  recall: (layout: Layout, worksheet: string | null) => SheetChoices = ({ mapping }) => ({ mapping }),
 ): Promise<SourceReading> {
   if (source.kind === 'calendar') {
     if (source.calendar.events.length === 0) throw new Refusal('invalid', 'This calendar has no events');
@@ -62,7 +72,8 @@ export async function readSource(
   }
 
   const { table, layout } = best;
-  const mapping = choices.mapping ?? recall(layout);
+  const settled = { ...recall(layout, table.worksheet), ...choices };
+  const { mapping } = settled;
   const missing = missingFrom(mapping);
   return {
     kind: 'sheet',
@@ -72,6 +83,7 @@ export async function readSource(
     mapping,
     guessed: mapping === layout.mapping ? layout.guessed : [],
     missing,
-    ...(missing.length > 0 ? NO_ROWS : await readSheet(table, layout, { ...choices, mapping }, event, pace)),
+    chosenDay: settled.firstDay ?? null,
+    ...(missing.length > 0 ? NO_ROWS : await readSheet(table, layout, settled, event, pace)),
   };
 }

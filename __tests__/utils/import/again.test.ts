@@ -1,6 +1,6 @@
 import { toCsv } from '../../../utils/import/export/toCsv';
 import { newProducer } from './producer';
-import { calendarOf } from './support';
+import { calendarOf } from '../../support/importFiles';
 
 const SHEET = `title,date,start,end,note
 Doors,2027-06-12,18:00,,

@@ -1,4 +1,5 @@
-import { calendarOf, outline, read, spanOf, WEEKEND } from './support';
+import { calendarOf } from '../../support/importFiles';
+import { outline, read, spanOf, WEEKEND } from './support';
 
 const entry = (lines) => outline(calendarOf(`SUMMARY:A|${lines}`));
 

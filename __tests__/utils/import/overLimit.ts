@@ -1,5 +1,5 @@
 import { strToU8, zipSync } from 'fflate';
-import { calendarOf, sheetXml, workbookOf } from './support';
+import { calendarOf, sheetXml, workbookOf } from '../../support/importFiles';
 
 const rows = (amount) => Array.from({ length: amount }, (_, n) => [`Cue ${n}`, '2027-06-12', '10:00']);
 const HEADER = ['title', 'date', 'start'];

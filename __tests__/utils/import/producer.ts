@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { toIncoming } from '../../../utils/import/match/incoming';
 import { compare, isTicked, planImport } from '../../../utils/import/match/planImport';
-import { recallMapping, recallSheet } from '../../../utils/import/match/recall';
+import { recallChoices, recallSheet } from '../../../utils/import/match/recall';
 import { toBatch } from '../../../utils/import/match/toBatch';
 import { openFile } from '../../../utils/import/openSource';
 import { readSource } from '../../../utils/import/readSource';
@@ -15,8 +15,8 @@ export async function preview(
   { name = 'run.csv', answer, ticks = {}, ...choices } = {},
 ) {
   const source = await openFile(new TextEncoder().encode(text), noPause);
-  const reading = await readSource(source, timeline.event, choices, noPause, (layout) =>
-    recallMapping(layout, sheets),
+  const reading = await readSource(source, timeline.event, choices, noPause, (layout, worksheet) =>
+    recallChoices(layout, worksheet, name, sheets),
   );
   const incoming = toIncoming(reading.rows, timeline);
   const sheet = recallSheet(incoming, reading, name, sheets, timeline.event.timeZone);
@@ -32,8 +32,6 @@ export async function preview(
     sheet,
     sheets,
     name,
-    dateOrder: null,
-    firstDay: null,
   };
   return {
     reading,

@@ -1,4 +1,5 @@
-import { outline, read, sheetXml, spanOf, WEEKEND, workbookOf } from './support';
+import { sheetXml, workbookOf } from '../../support/importFiles';
+import { outline, read, spanOf, WEEKEND } from './support';
 
 const one = async (header, cells) =>
   (await outline(`title;${header}\nShow;${cells}`))[0].replace(' Show', '');

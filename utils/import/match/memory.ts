@@ -54,7 +54,12 @@ export type SheetInput = Omit<InferType<typeof sheetSchema>, 'rows' | 'columns'>
 };
 
 /** A file, calendar or paste that was imported into the event, as it was then. */
-export type RememberedSheet = Omit<SheetInput, 'basedOn'> & { revision: number; updatedAt: string };
+export type RememberedSheet = Omit<SheetInput, 'basedOn'> & {
+  /** The batch that brought it in, which can be undone for a day. */
+  batchId: string;
+  revision: number;
+  updatedAt: string;
+};
 
 /** A short stand-in for text that is only ever compared: two 32-bit FNV-style hashes. */
 export function digest(content: string): string {

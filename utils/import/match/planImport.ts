@@ -58,7 +58,7 @@ export interface Plan {
 
 export const titleDigest = (title: string): string => digest(plainName(title));
 
-const rowId = ({ index }: Incoming) => `row ${index}`;
+const questionId = ({ index }: Incoming, known: Known) => `row ${index} is ${known.id}`;
 
 export function compare(
   incoming: Incoming[],
@@ -81,7 +81,9 @@ export function compare(
     spared: unpaired.filter(isSpared).flatMap(({ was }) => was ?? []),
     questions: incoming.flatMap((row) => {
       const { doubt, known } = pairs.get(row) ?? {};
-      return doubt && known?.moment ? [{ id: rowId(row), doubt, incoming: row, moment: known.moment }] : [];
+      return doubt && known?.moment
+        ? [{ id: questionId(row, known), doubt, incoming: row, moment: known.moment }]
+        : [];
     }),
     errors,
     strangeError: errors.find((error) => !error.title || !marksOf(error).some((mark) => familiar.has(mark))),
@@ -99,9 +101,9 @@ export function planImport(comparison: Comparison, answers: Decisions): Plan {
   const carried = [...comparison.spared];
 
   for (const row of incoming) {
-    const id = rowId(row);
+    const id = `row ${row.index}`;
     const pair = pairs.get(row);
-    const isSame = pair?.doubt ? answers[id] : pair !== undefined;
+    const isSame = pair?.doubt ? answers[questionId(row, pair.known)] : pair !== undefined;
     if (isSame === undefined) continue;
     if (pair?.known.moment && isSame) {
       const { moment, was } = pair.known;

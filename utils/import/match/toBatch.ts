@@ -16,7 +16,8 @@ export interface ImportBatch {
   sheet: SheetInput;
 }
 
-interface Confirmed extends Pick<SheetInput, 'name' | 'dateOrder' | 'firstDay'> {
+interface Confirmed {
+  name: string;
   reading: SourceReading;
   plan: Plan;
   ticks: Decisions;
@@ -35,7 +36,7 @@ const remember = ({ fields, key }: Incoming, id: string): RememberedRow =>
 
 /** The one request that applies the ticked lines and remembers the file. */
 export function toBatch(confirmed: Confirmed, newId: () => string): ImportBatch {
-  const { reading, plan, ticks, audience, sheet, sheets, name, dateOrder, firstDay } = confirmed;
+  const { reading, plan, ticks, audience, sheet, sheets, name } = confirmed;
   const batch: Omit<ImportBatch, 'sheet'> = { batchId: newId(), create: [], update: [], delete: [] };
   const rows: RememberedRow[] = [];
 
@@ -71,8 +72,8 @@ export function toBatch(confirmed: Confirmed, newId: () => string): ImportBatch 
       id: sheet?.id ?? newId(),
       name: name.slice(0, 255),
       worksheet: reading.worksheet,
-      dateOrder,
-      firstDay,
+      dateOrder: reading.dateOrder,
+      firstDay: reading.chosenDay,
       columns: reading.columns.map((column, index) => ({
         name: column.name,
         field: reading.mapping[index] ?? null,

@@ -11,7 +11,7 @@ import {
   type Reading,
 } from '../reading';
 import type { DateOrder, Mapping } from './fields';
-import { findDateOrder } from './findDateOrder';
+import { findDateOrder, isEventDay } from './findDateOrder';
 import type { Layout } from './findLayout';
 import { plainText } from './parseClock';
 import { parseHeadingDate } from './parseDate';
@@ -38,6 +38,7 @@ export interface AmbiguousDate {
 export interface SheetReading extends Reading {
   /** Until `dateOrder` answers this, there are no rows. */
   ambiguous: AmbiguousDate | null;
+  dateOrder: DateOrder | null;
   /** Set when the first rows have no date and were put on this day. */
   firstDay: string | null;
 }
@@ -66,7 +67,7 @@ function dayInHeadings(table: Table, layout: Layout, event: EventDays): string |
   const headings = table.rows.slice(0, layout.firstRow).flatMap((row) => row.cells);
   const days = [...headings, table.worksheet ?? '']
     .flatMap((cell) => Object.values((cell && parseHeadingDate(plainText(cell), event)) || {}))
-    .filter((day): day is string => day !== null && day >= event.firstDay && day <= event.lastDay);
+    .filter((day) => isEventDay(day, event));
   return new Set(days).size === 1 ? days[0] : undefined;
 }
 
@@ -93,7 +94,14 @@ export async function readSheet(
     if (lines.push(parseLine(row)) % ROWS_PER_SLICE === 0) await pace(lines.length / rows.length / 2);
   }
 
-  const reading: SheetReading = { rows: [], errors: [], skipped: [], ambiguous: null, firstDay: null };
+  const reading: SheetReading = {
+    rows: [],
+    errors: [],
+    skipped: [],
+    ambiguous: null,
+    dateOrder: null,
+    firstDay: null,
+  };
   const dates = datesOf(lines);
   const proven = findDateOrder(
     dates.map((date) => date.days),
@@ -103,11 +111,14 @@ export async function readSheet(
     reading.ambiguous = dates.find((it) => it.days['day-first'] !== it.days['month-first']) ?? null;
   const order = proven ?? choices.dateOrder;
   if (!order) return reading;
+  if (!proven) reading.dateOrder = order;
 
   const headerOf = (field: Mapping[number]) =>
     plainText(layout.columns[choices.mapping.indexOf(field)]?.header ?? '');
   const reminderHeader = headerOf('reminder');
-  const firstDay = choices.firstDay ?? dayInHeadings(table, layout, days) ?? days.firstDay;
+  // A day chosen before the event was moved no longer holds.
+  const chosenDay = isEventDay(choices.firstDay, days) ? choices.firstDay : undefined;
+  const firstDay = chosenDay ?? dayInHeadings(table, layout, days) ?? days.firstDay;
   const schedule = new Schedule(firstDay, event.timeZone, order, headerOf('duration'));
   const headerWidth = table.rows[layout.firstRow - 1]?.cells.length ?? Infinity;
 

@@ -1,0 +1,140 @@
+import { FlashList } from '@shopify/flash-list';
+import { useMemo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { ImportPreviewState } from '../../../hooks/import/useImportPreview';
+import { isTicked, type PlanLine, type Question } from '../../../utils/import/match/planImport';
+import type { LeftRow, RowError } from '../../../utils/import/reading';
+import type { SourceReading } from '../../../utils/import/readSource';
+import { Button } from '../../ui/Button';
+import { Line } from '../../ui/layout';
+import { Text } from '../../ui/Text';
+import { TARGET, usePalette } from '../../ui/theme';
+import { ErrorRow, PlanRow, QuestionRow, SkippedRow } from './PreviewRows';
+
+type Entry = { id: string } & (
+  | { type: 'heading'; title: string; size: number; lines?: PlanLine[]; asks?: boolean }
+  | { type: 'question'; question: Question }
+  | { type: 'error'; error: RowError }
+  | { type: 'line'; line: PlanLine }
+  | { type: 'skipped'; row: LeftRow }
+);
+
+/** What could do harm comes first, and the long list of additions after it. */
+const GROUPS = [
+  ['removed', 'Removed'],
+  ['moved', 'Moved'],
+  ['changed', 'Changed'],
+  ['added', 'Added'],
+  ['unchanged', 'Unchanged'],
+] as const;
+
+function toEntries({ errors, skipped }: SourceReading, questions: Question[], lines: PlanLine[]): Entry[] {
+  const group = (title: string, entries: Entry[], more?: { lines?: PlanLine[]; asks?: boolean }): Entry[] =>
+    entries.length > 0
+      ? [{ id: title, type: 'heading', title, size: entries.length, ...more }, ...entries]
+      : [];
+  return [
+    group(
+      'To decide',
+      questions.map((question) => ({ id: question.id, type: 'question', question })),
+      { asks: true },
+    ),
+    group(
+      'Not imported',
+      errors.map((error, index) => ({ id: `error ${index}`, type: 'error', error })),
+    ),
+    ...GROUPS.map(([kind, title]) => {
+      const ofKind = lines.filter((line) => line.kind === kind);
+      const entries = ofKind.map((line): Entry => ({ id: line.id, type: 'line', line }));
+      return group(title, entries, kind === 'unchanged' ? {} : { lines: ofKind });
+    }),
+    group(
+      'Skipped as headings',
+      skipped.map((row) => ({ id: `skipped ${row.line}`, type: 'skipped', row })),
+    ),
+  ].flat();
+}
+
+function Heading({ entry, preview }: { entry: Entry & { type: 'heading' }; preview: ImportPreviewState }) {
+  const { title, size, lines, asks } = entry;
+  const { unanswered, ticks } = preview;
+  const anyTicked = lines?.some((line) => isTicked(line, ticks));
+  const toggle = anyTicked ? 'Untick all' : 'Tick all';
+  const idsOf = (items: { id: string }[]) => items.map(({ id }) => id);
+  return (
+    <Line style={[styles.heading, { backgroundColor: usePalette().ground }]}>
+      <Text kind="group" role="heading" aria-level={2} style={styles.title}>
+        {`${title} · ${size.toLocaleString('en')}`}
+      </Text>
+      {asks && unanswered.length > 1 && (
+        <Button kind="quiet" label="All the same" onPress={() => preview.answer(idsOf(unanswered), true)} />
+      )}
+      {lines && size > 1 && (
+        <Button
+          kind="quiet"
+          label={toggle}
+          spoken={`${toggle} ${title.toLowerCase()}`}
+          onPress={() => preview.tick(idsOf(lines), !anyTicked)}
+        />
+      )}
+    </Line>
+  );
+}
+
+interface Props {
+  reading: SourceReading;
+  preview: ImportPreviewState;
+  header: ReactElement;
+}
+
+export function PreviewList({ reading, preview, header }: Props) {
+  const { questions, lines, timeline, answers, ticks } = preview;
+  const entries = useMemo(() => toEntries(reading, questions, lines), [reading, questions, lines]);
+  const { line: borderColor } = usePalette();
+
+  function draw(entry: Entry): ReactElement {
+    switch (entry.type) {
+      case 'heading':
+        return <Heading entry={entry} preview={preview} />;
+      case 'question':
+        return (
+          <QuestionRow
+            question={entry.question}
+            timeline={timeline}
+            value={answers[entry.id]}
+            onChange={(isSame) => preview.answer([entry.id], isSame)}
+          />
+        );
+      case 'error':
+        return <ErrorRow error={entry.error} />;
+      case 'line':
+        return (
+          <PlanRow
+            line={entry.line}
+            timeline={timeline}
+            ticked={isTicked(entry.line, ticks)}
+            onChange={(on) => preview.tick([entry.id], on)}
+          />
+        );
+      case 'skipped':
+        return <SkippedRow row={entry.row} />;
+    }
+  }
+
+  return (
+    <FlashList
+      data={entries}
+      keyExtractor={({ id }) => id}
+      getItemType={({ type }) => type}
+      ListHeaderComponent={header}
+      maintainVisibleContentPosition={{ disabled: true }}
+      renderItem={({ item }) => <View style={[styles.entry, { borderColor }]}>{draw(item)}</View>}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  entry: { borderTopWidth: 1 },
+  heading: { minHeight: TARGET, paddingLeft: 20, paddingRight: 4 },
+  title: { flex: 1 },
+});

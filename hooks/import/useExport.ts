@@ -1,0 +1,15 @@
+import { saveText } from '../../lib/files/saveText';
+import { useAction } from '../useAction';
+import { loadFormats } from './loadFormats';
+import { useImportTimeline } from './useImportTimeline';
+
+/** Exports the moments that this member can see, from the device's own copy. */
+export function useExport() {
+  const timeline = useImportTimeline();
+  return useAction(async (format: 'csv' | 'ics') => {
+    const { toCsv, toIcs } = await loadFormats();
+    const stem = `${timeline.event.name.replace(/[\s\\/:*?"<>|#%.]+/g, ' ')} timeline`.trim();
+    if (format === 'csv') await saveText(`${stem}.csv`, toCsv(timeline), 'text/csv');
+    else await saveText(`${stem}.ics`, toIcs(timeline), 'text/calendar');
+  }).run;
+}
