@@ -17,7 +17,17 @@ const FORBIDDEN_IMPORTS = {
 const notInHermes = (name) => ({ ...name, message: 'The engine on phones lacks this.' });
 
 module.exports = defineConfig([
-  globalIgnores(['dist', 'data', 'data-demo', '.cache', '.expo', 'android', 'ios', 'test-results']),
+  globalIgnores([
+    'dist',
+    'public/pdf',
+    'data',
+    'data-demo',
+    '.cache',
+    '.expo',
+    'android',
+    'ios',
+    'test-results',
+  ]),
   expo,
   {
     rules: {
