@@ -8,7 +8,9 @@ import type { Entry } from './EventBook';
 async function claimRevision(trx: Db, draft: Draft): Promise<boolean> {
   const { ownerId, inviteCode } = draft.event;
   const row = { revision: draft.revision, ownerId, inviteCode };
-  if (draft.base.revision === 0) {
+  // Not `draft.base.revision`: the cached book moves on whenever this process hears of another's write.
+  const from = draft.revision - 1;
+  if (from === 0) {
     await trx
       .insertInto('events')
       .values({ id: draft.eventId, epoch: draft.base.epoch, ...row })
@@ -19,7 +21,7 @@ async function claimRevision(trx: Db, draft: Draft): Promise<boolean> {
     .updateTable('events')
     .set(draft.event === draft.base.event ? { revision: draft.revision } : row)
     .where('id', '=', draft.eventId)
-    .where('revision', '=', draft.base.revision)
+    .where('revision', '=', from)
     .executeTakeFirst();
   return numUpdatedRows === 1n;
 }
