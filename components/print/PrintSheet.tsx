@@ -1,3 +1,68 @@
+import { mdiFilePdfBox, mdiPrinterOutline } from '@mdi/js';
+import { useAction } from '../../hooks/useAction';
+import { useMembers } from '../../hooks/useMembers';
+import { usePrinting } from '../../hooks/usePrinting';
+import { ROLE_LABELS, SECTION_LABELS } from '../../utils/model/people';
+import { Button } from '../ui/Button';
+import { SwitchRow } from '../ui/choices';
+import { Group } from '../ui/layout';
+import { SelectField } from '../ui/SelectField';
+import { Sheet } from '../ui/Sheet';
+import { Text } from '../ui/Text';
+
 export function PrintSheet() {
-  return null;
+  const { person, parts, ownOnly, isEmpty, print, savePdf } = usePrinting();
+  const printing = useAction((how: () => Promise<unknown>) => how());
+  const people = useMembers().map(({ id, role, displayName }) =>
+    role === 'owner'
+      ? { value: id, label: 'The whole book', detail: 'With everything that is hidden from others' }
+      : { value: id, label: displayName, detail: ROLE_LABELS[role] },
+  );
+
+  const footer = (
+    <>
+      {savePdf && (
+        <Button
+          icon={mdiFilePdfBox}
+          label="Save as PDF"
+          onPress={() => printing.run(savePdf)}
+          disabled={isEmpty}
+        />
+      )}
+      <Button
+        kind="primary"
+        icon={mdiPrinterOutline}
+        label="Print"
+        onPress={() => printing.run(print)}
+        busy={printing.busy}
+        disabled={isEmpty}
+      />
+    </>
+  );
+  return (
+    <Sheet title="Print or save as PDF" footer={footer}>
+      {person && (
+        <SelectField
+          label="Whose book"
+          hint="A person's book holds only what they may see."
+          placeholder="Choose a person"
+          options={people}
+          {...person}
+        />
+      )}
+      <Group title="Include">
+        {parts.map(({ part, ...toggle }) => (
+          <SwitchRow key={part} label={part === 'tasks' ? 'Open tasks' : SECTION_LABELS[part]} {...toggle} />
+        ))}
+      </Group>
+      <SwitchRow
+        label="Own schedule only"
+        detail="Just the moments and tasks that this person is assigned to"
+        {...ownOnly}
+      />
+      <Text kind="small" tone="muted">
+        {`The sheet is stamped with the time at which this device last had the current book.${savePdf ? '' : ' For a PDF, choose "Save as PDF" in the print dialog.'}`}
+      </Text>
+    </Sheet>
+  );
 }

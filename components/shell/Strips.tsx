@@ -1,5 +1,6 @@
 import { mdiEyeOutline } from '@mdi/js';
-import { useIsViewingAs, useMe, viewAsStore } from '../../hooks/useBook';
+import { useIsViewingAs, useMe } from '../../hooks/useBook';
+import { viewAs } from '../../hooks/useViewAs';
 import type { PaneKey } from '../../utils/access/panes';
 import { SharingStrip } from '../map/SharingStrip';
 import { ChangesStrip } from '../showDay/ChangesStrip';
@@ -8,7 +9,7 @@ import { SyncStrip } from './SyncStatus';
 
 function ViewingAsStrip() {
   const { displayName } = useMe();
-  const stop = { label: 'Back to mine', onPress: () => viewAsStore.setState({ viewer: null }) };
+  const stop = { label: 'Back to mine', onPress: () => viewAs(null) };
   return (
     <Banner mood="solid" icon={mdiEyeOutline} text={`Viewing as ${displayName}, read-only`} action={stop} />
   );

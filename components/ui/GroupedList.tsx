@@ -1,5 +1,5 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import type { ReactElement, Ref } from 'react';
+import { useMemo, type ReactElement, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from './layout';
 import { Text } from './Text';
@@ -40,6 +40,11 @@ export function GroupedList<Item extends { id: string }>({
   ...rest
 }: Props<Item>) {
   const { line, surface } = usePalette();
+  // The heading stays in sight, so that a row's day is never in doubt.
+  const headings = useMemo(
+    () => entries.flatMap((entry, index) => (isHeading(entry) ? index : [])),
+    [entries],
+  );
   return (
     <Card fill>
       <FlashList
@@ -47,10 +52,14 @@ export function GroupedList<Item extends { id: string }>({
         data={entries}
         keyExtractor={keyOf}
         getItemType={typeOf}
+        stickyHeaderIndices={headings}
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{ disabled: true }}
-        renderItem={({ item }) => (
-          <View style={[styles.entry, { borderColor: line, backgroundColor: surface }]}>
+        renderItem={({ item, target }) => (
+          <View
+            aria-hidden={target === 'StickyHeader'}
+            style={[styles.entry, { borderColor: line, backgroundColor: surface }]}
+          >
             {isHeading(item) ? (
               <Text kind="group" role="heading" aria-level={2} style={styles.heading}>
                 {item.heading}

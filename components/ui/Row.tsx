@@ -92,7 +92,7 @@ const styles = StyleSheet.create({
     columnGap: 12,
     rowGap: 4,
   },
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: 220 },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },
   tags: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, gap: 6 },
   before: { paddingLeft: 6 },
   after: { flexDirection: 'row', alignItems: 'center', gap: 6, paddingRight: 10 },

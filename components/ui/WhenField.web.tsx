@@ -1,4 +1,6 @@
 import { useContext } from 'react';
+import { formatDay } from '../../utils/time/format';
+import { isDay } from '../../utils/time/parse';
 import { Field, useFieldFrame } from './Field';
 import { SubmitContext } from './TextField';
 import { FONT, usePalette } from './theme';
@@ -10,7 +12,8 @@ export function WhenField({ mode, value, onChange, optional: _always, ...field }
   const { paddingHorizontal, ...frame } = useFieldFrame(field.error);
   const submit = useContext(SubmitContext);
   return (
-    <Field {...field}>
+    // The browser orders day and month by its own language, so the date is spelt out as well.
+    <Field {...field} hint={field.hint ?? (mode === 'date' && isDay(value) ? formatDay(value) : undefined)}>
       <input
         type={mode}
         aria-label={field.label}

@@ -1,0 +1,119 @@
+import { mdiContentCopy, mdiRefresh, mdiShareVariantOutline } from '@mdi/js';
+import { lazy, Suspense } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useAction } from '../../hooks/useAction';
+import { useEvent } from '../../hooks/useBook';
+import { copy } from '../../hooks/useCopy';
+import { useEventRequest } from '../../hooks/useEventRequest';
+import { shareText, useLinks } from '../../hooks/useInviting';
+import { useNow } from '../../hooks/useNow';
+import { useOnline } from '../../hooks/useSession';
+import { ROLE_LABELS, type GuestRole } from '../../utils/model/people';
+import { toMs } from '../../utils/time/days';
+import { formatWhen } from '../../utils/time/format';
+import { Button } from '../ui/Button';
+import { Card, Column, Group, Line } from '../ui/layout';
+import { Text } from '../ui/Text';
+import { RADIUS } from '../ui/theme';
+import { useConfirm } from '../ui/useConfirm';
+import { RoleField } from './RoleField';
+
+const QrCode = lazy(() => import('react-native-qrcode-svg'));
+const QR_SIZE = 112;
+
+export function InviteCode() {
+  const { name, timeZone, inviteCode, inviteCodeRole, inviteCodeExpiresAt } = useEvent();
+  const send = useEventRequest();
+  const now = useNow();
+  const online = useOnline();
+  const { confirm, dialog } = useConfirm();
+  const link = useLinks().toCode(inviteCode ?? '');
+  const isExpired = toMs(inviteCodeExpiresAt ?? 0) <= now;
+
+  const renewing = useAction(async (role: GuestRole) => {
+    const question = {
+      title: `Make a new code for ${ROLE_LABELS[role]}?`,
+      text: `${inviteCode} stops working. Those who have joined stay.`,
+      confirm: 'New code',
+    };
+    if (isExpired || (await confirm(question))) await send('POST', '/invite-code', { role });
+  });
+  if (!inviteCode || !inviteCodeRole || !inviteCodeExpiresAt) return null;
+
+  return (
+    <Group title="With a code">
+      <Card padded gap={16}>
+        <Line gap={16} wrap>
+          <Column gap={2} style={styles.words}>
+            <Text
+              kind="display"
+              tone={isExpired ? 'muted' : 'text'}
+              selectable
+              testID="invite-code"
+              style={styles.code}
+            >
+              {inviteCode}
+            </Text>
+            <Text kind="small" tone={isExpired ? 'danger' : 'muted'}>
+              {isExpired
+                ? 'Expired. Make a new one.'
+                : `Works until ${formatWhen(inviteCodeExpiresAt, timeZone, now)}`}
+            </Text>
+          </Column>
+          {!isExpired && (
+            <View role="img" aria-label="QR code of the link" style={styles.qr}>
+              <Suspense>
+                <QrCode value={link} size={QR_SIZE} />
+              </Suspense>
+            </View>
+          )}
+        </Line>
+        <Line wrap>
+          {!isExpired && (
+            <Button
+              kind="tinted"
+              icon={mdiContentCopy}
+              label="Copy link"
+              onPress={() => copy(link, 'Link')}
+            />
+          )}
+          {!isExpired && shareText && (
+            <Button
+              icon={mdiShareVariantOutline}
+              label="Share"
+              onPress={() =>
+                shareText?.(`Join ${name} on Production Book with the code ${inviteCode}: ${link}`)
+              }
+            />
+          )}
+          <Button
+            icon={mdiRefresh}
+            label="New code"
+            onPress={() => renewing.run(inviteCodeRole)}
+            disabled={!online}
+          />
+        </Line>
+        <RoleField
+          label="Anyone with it joins as"
+          value={inviteCodeRole}
+          onChange={(role) => role !== inviteCodeRole && void renewing.run(role)}
+          disabled={!online}
+        />
+      </Card>
+      {dialog}
+    </Group>
+  );
+}
+
+const styles = StyleSheet.create({
+  words: { flexGrow: 1 },
+  code: { letterSpacing: 3 },
+  // Scanners need a light margin, in the dark theme too.
+  qr: {
+    padding: 10,
+    width: QR_SIZE + 20,
+    height: QR_SIZE + 20,
+    borderRadius: RADIUS.control,
+    backgroundColor: '#ffffff',
+  },
+});

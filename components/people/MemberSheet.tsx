@@ -1,0 +1,119 @@
+import { mdiAccountRemoveOutline, mdiContentCopy, mdiCrownOutline, mdiEyeOutline } from '@mdi/js';
+import { useState } from 'react';
+import { useAction } from '../../hooks/useAction';
+import { useRecord } from '../../hooks/useBook';
+import { copy } from '../../hooks/useCopy';
+import { useLinks } from '../../hooks/useInviting';
+import { useMemberEditor } from '../../hooks/useMemberEditor';
+import { notify } from '../../hooks/useNotices';
+import { useOnline } from '../../hooks/useSession';
+import { viewAs } from '../../hooks/useViewAs';
+import type { Membership } from '../../utils/model/people';
+import { dotted } from '../../utils/words';
+import { ReachButtons } from '../contacts/ReachButtons';
+import { useGo } from '../shell/useGo';
+import { Avatar } from '../ui/Avatar';
+import { Button } from '../ui/Button';
+import { GoneSheet } from '../ui/details';
+import { FormSheet } from '../ui/FormSheet';
+import { Column, Divider, Line } from '../ui/layout';
+import { Text } from '../ui/Text';
+import { useConfirm } from '../ui/useConfirm';
+import { PermissionGrid } from './PermissionGrid';
+import { RoleField } from './RoleField';
+
+function MemberForm({ member }: { member: Membership }) {
+  const editor = useMemberEditor(member);
+  const { draft } = editor;
+  const go = useGo();
+  const online = useOnline();
+  const links = useLinks();
+  const { confirm, dialog } = useConfirm();
+  const { displayName: name, invitation } = member;
+  const hasJoined = member.status === 'active';
+
+  const removing = useAction(async () => {
+    const question = hasJoined
+      ? {
+          title: `Remove ${name}?`,
+          text: `The book leaves their devices when they next connect.${member.joinedByCode ? ' The invite code is replaced, since they know it.' : ''}`,
+          confirm: 'Remove',
+        }
+      : {
+          title: `Withdraw the invitation to ${name}?`,
+          text: 'Their link stops working.',
+          confirm: 'Withdraw',
+        };
+    if (!(await confirm({ ...question, danger: true }))) return;
+    await editor.removeMember();
+    go.back();
+  });
+  const transferring = useAction(async () => {
+    const text = 'You become a team member, and only they can give ownership back.';
+    if (!(await confirm({ title: `Make ${name} the owner?`, text, confirm: 'Transfer', danger: true })))
+      return;
+    await editor.makeOwner();
+    go.home();
+    notify({ text: `${name} now owns this event` });
+  });
+
+  function seeTheirBook(): void {
+    go.home();
+    viewAs(member);
+  }
+
+  return (
+    <FormSheet title={name} editor={{ ...editor, isGone: editor.isGone && !removing.busy }}>
+      <Line gap={14} wrap>
+        <Avatar person={member} size={48} />
+        <Text tone="muted" selectable style={{ flex: 1, minWidth: 140 }}>
+          {hasJoined ? dotted(member.email, member.phone) : 'Invited, has not joined yet'}
+        </Text>
+        <ReachButtons name={name} phone={member.phone} whatsapp={member.phone} only={['call', 'whatsapp']} />
+      </Line>
+      <Line wrap>
+        <Button icon={mdiEyeOutline} label="View as them" onPress={seeTheirBook} disabled={draft.isDirty} />
+        {!hasJoined && invitation && (
+          <Button
+            icon={mdiContentCopy}
+            label="Copy their link"
+            onPress={() => copy(links.toInvitation(invitation), 'Link')}
+          />
+        )}
+      </Line>
+      <RoleField
+        label="Role"
+        hint="A new role starts from that role's usual permissions."
+        value={draft.values.role}
+        onChange={editor.setRole}
+      />
+      <PermissionGrid draft={draft} />
+      <Divider />
+      <Column gap={10}>
+        {hasJoined && (
+          <Button
+            icon={mdiCrownOutline}
+            label="Transfer ownership"
+            onPress={transferring.run}
+            disabled={!online || draft.isDirty}
+          />
+        )}
+        <Button
+          kind="danger"
+          icon={mdiAccountRemoveOutline}
+          label={hasJoined ? 'Remove from event' : 'Withdraw invitation'}
+          onPress={removing.run}
+          disabled={!online}
+        />
+      </Column>
+      {dialog}
+    </FormSheet>
+  );
+}
+
+export function MemberSheet({ id }: { id?: string }) {
+  const latest = useRecord('members', id) as Membership | undefined;
+  const [opened] = useState(latest);
+  if (!opened || opened.status === 'removed' || opened.role === 'owner') return <GoneSheet title="Member" />;
+  return <MemberForm member={latest?.status === 'active' && latest.perms ? latest : opened} />;
+}

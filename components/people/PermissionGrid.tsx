@@ -1,0 +1,49 @@
+import { StyleSheet } from 'react-native';
+import type { Draft } from '../../hooks/useDraft';
+import type { MemberValues } from '../../hooks/useMemberEditor';
+import { SECTION_LABELS, SECTIONS, type Level } from '../../utils/model/people';
+import { Segments, SwitchRow, type Option } from '../ui/choices';
+import { Column, Group, Line } from '../ui/layout';
+import { Text } from '../ui/Text';
+
+const LEVEL_OPTIONS: Option<Level>[] = [
+  { value: 'none', label: 'None' },
+  { value: 'view', label: 'View' },
+  { value: 'edit', label: 'Edit' },
+];
+
+export function PermissionGrid({ draft: { field, values } }: { draft: Draft<MemberValues> }) {
+  return (
+    <Group title="Permissions">
+      {SECTIONS.map((section) => (
+        <Column key={section} gap={4}>
+          <Line wrap>
+            <Text style={styles.name}>{SECTION_LABELS[section]}</Text>
+            <Column style={styles.levels}>
+              <Segments label={SECTION_LABELS[section]} options={LEVEL_OPTIONS} {...field(section)} />
+            </Column>
+          </Line>
+          {section === 'timeline' && values.timeline === 'edit' && (
+            <Text kind="small" tone="warning">
+              Someone who edits the timeline sees every moment, hidden ones too.
+            </Text>
+          )}
+        </Column>
+      ))}
+      {values.tasks !== 'none' && (
+        <SwitchRow
+          label="Own tasks only"
+          detail="Hides the tasks that are not theirs"
+          {...field('ownTasksOnly')}
+        />
+      )}
+      <SwitchRow label="Chat" detail="Reads and writes in the event's chat" {...field('canChat')} />
+      <SwitchRow label="Map" detail="Sees the team map, and may share their location" {...field('onMap')} />
+    </Group>
+  );
+}
+
+const styles = StyleSheet.create({
+  name: { flexGrow: 1, flexBasis: 100 },
+  levels: { flexGrow: 2, flexBasis: 210 },
+});

@@ -1,0 +1,9 @@
+import type { SectionModule } from '../shell/SectionModule';
+import { InviteSheet } from './InviteSheet';
+import { MemberSheet } from './MemberSheet';
+import { PeopleScreen } from './PeopleScreen';
+
+export const peopleSection: SectionModule = {
+  Screen: PeopleScreen,
+  editorSheets: { invite: InviteSheet, member: MemberSheet },
+};

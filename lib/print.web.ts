@@ -1,0 +1,27 @@
+import { on } from './signals';
+
+let frame: HTMLIFrameElement | undefined;
+
+// Some browsers return from print() before they have printed, so the frame stays until it is next needed.
+const removeFrame = () => frame?.remove();
+on('closed', removeFrame);
+on('eventGone', removeFrame);
+
+export async function printPage(html: string): Promise<void> {
+  removeFrame();
+  const page = Object.assign(document.createElement('iframe'), {
+    title: 'Page to print',
+    srcdoc: html,
+    inert: true,
+  });
+  page.style.cssText = 'position: fixed; width: 0; height: 0; border: 0';
+  frame = page;
+  await new Promise((loaded) => {
+    page.onload = loaded;
+    document.body.append(page);
+  });
+  page.contentWindow?.print();
+}
+
+/** The browser's print dialog offers to save a PDF. */
+export const sharePageAsPdf = null;
