@@ -31,6 +31,7 @@ export class Subscriptions {
   private readonly byEvent = new Map<string, Map<WebSocket, Subscription>>();
   private readonly inOrder = keyedQueue();
   private readonly waiting = new Set<string>();
+  private readonly preparations: ((eventId: string) => Promise<void>)[] = [];
 
   constructor(private readonly books: BookStore) {}
 
@@ -46,9 +47,15 @@ export class Subscriptions {
     return this.byEvent.has(eventId);
   }
 
+  /** Runs before an event that nobody here listens to gets a listener. */
+  beforeFirstListener(prepare: (eventId: string) => Promise<void>): void {
+    this.preparations.push(prepare);
+  }
+
   /** Always answers: with the book, its changes or "gone". */
   async add(subscription: Subscription): Promise<void> {
     const { socket, eventId } = subscription;
+    if (!this.has(eventId)) for (const prepare of this.preparations) await prepare(eventId);
     const book = await this.books.read(eventId);
     if (socket.readyState !== socket.OPEN) return;
     this.byEvent.set(eventId, (this.byEvent.get(eventId) ?? new Map()).set(socket, subscription));
