@@ -9,6 +9,7 @@ import { Chip } from '../ui/choices';
 import { EmptyState } from '../ui/EmptyState';
 import { Page } from '../ui/Page';
 import { EventClock } from './EventClock';
+import { useExportMenu } from './import/useExportMenu';
 import { LiveTimeline } from './LiveTimeline';
 
 function TrackFilter({
@@ -46,6 +47,7 @@ export function TimelineScreen() {
   const { moments, tracks } = useTimeline();
   const canEdit = useCanEdit('timeline');
   const go = useGo();
+  const exporting = useExportMenu();
   const [chosenTrack, setTrack] = useState<string | null>(null);
   const track = chosenTrack !== null && tracks.includes(chosenTrack) ? chosenTrack : null;
   // A moment on no track, such as lunch, concerns them all.
@@ -68,7 +70,7 @@ export function TimelineScreen() {
       title="Timeline"
       subtitle={<EventClock />}
       primary={canEdit && add}
-      actions={canEdit ? [hasMoments && runLate, importFile] : []}
+      actions={[canEdit && hasMoments && runLate, canEdit && importFile, hasMoments && exporting.action]}
     >
       {hasMoments ? (
         <LiveTimeline
@@ -89,6 +91,7 @@ export function TimelineScreen() {
           {canEdit && <Button kind="tinted" {...importFile} label="Choose a run sheet" />}
         </EmptyState>
       )}
+      {exporting.menu}
     </Page>
   );
 }
