@@ -1,0 +1,12 @@
+export const rows = [
+  {
+    route: 'PUT /api/events/:eventId/moments/:id/reminder',
+    needs: ['timeline', 'view'],
+    request: async (world) => ({ params: { id: (await world.add('moments')).id }, body: { enabled: true } }),
+  },
+  {
+    route: 'PUT /api/me/device',
+    needs: 'sign-in',
+    request: () => ({ body: { platform: 'android', pushToken: 'token' } }),
+  },
+];

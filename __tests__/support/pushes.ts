@@ -1,0 +1,71 @@
+import { randomBytes } from 'node:crypto';
+import { rmSync } from 'node:fs';
+import { startApns } from '../standins/apns';
+import { startFcm } from '../standins/fcm';
+import { eventually } from './client';
+import { emptyInstallation, startTestServer } from './server';
+
+export const newPushToken = () => randomBytes(32).toString('hex');
+
+/** Waits until no job is due or running, so that a test can say what was not sent. */
+export const jobsSettled = ({ context: { db, now } }) =>
+  eventually(async () => {
+    const busy = db
+      .selectFrom('jobs')
+      .select('id')
+      .where((eb) => eb.or([eb('runAt', '<=', now()), eb('lockedUntil', '>', 0)]));
+    expect(await busy.execute()).toEqual([]);
+  }, 30_000);
+
+/**
+ * A server with both push services, standing in, for the tests of a file. Its clock only moves forward.
+ * `phoneOf(person)` registers a device; its `alerts()` and `wakeUps()` are what has reached it.
+ */
+export function pushServerForTests() {
+  const server = {
+    /** Returns once the work that is due by then is done. */
+    async moveTo(time) {
+      server.clock.ahead = Math.max(server.clock.ahead, time - Date.now());
+      // A job that is due now saves waiting for the next poll.
+      await server.nudge.add(server.context.db, null);
+      await jobsSettled(server);
+    },
+    now: () => server.context.now(),
+    settle: () => server.moveTo(0),
+    async restart(atTime = 0) {
+      const ahead = Math.max(server.clock?.ahead ?? 0, atTime - Date.now());
+      await server.stop?.();
+      server.env ??= { ...(await emptyInstallation()), ...server.fcm.settings, ...server.apns.settings };
+      Object.assign(server, await startTestServer(server.env));
+      server.env.PORT = new URL(server.url).port;
+      server.clock.ahead = ahead;
+      server.nudge = server.context.jobs.define('nudge', async () => {});
+    },
+    async phoneOf(person, platform = 'android', pushToken = newPushToken()) {
+      const service = platform === 'ios' ? server.apns : server.fcm;
+      const report = (scheduled) =>
+        person.put('/api/me/device', { platform, pushToken, utcOffsetMinutes: 0, scheduled });
+      await report([]);
+      return {
+        pushToken,
+        report,
+        alerts: () => service.to(pushToken).filter(({ silent }) => !silent),
+        wakeUps: () => service.to(pushToken).filter(({ silent }) => silent),
+        tries: () => service.tries.filter(({ token }) => token === pushToken),
+      };
+    },
+  };
+  beforeAll(async () => {
+    [server.fcm, server.apns] = await Promise.all([startFcm(), startApns()]);
+    await server.restart();
+  });
+  afterEach(() => {
+    server.fcm.answer = server.apns.answer = undefined;
+  });
+  afterAll(async () => {
+    await server.stop();
+    await Promise.all([server.fcm.stop(), server.apns.stop()]);
+    rmSync(server.env.DATA_DIR, { recursive: true, force: true });
+  });
+  return server;
+}
