@@ -1,5 +1,9 @@
 const { join } = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
+const copyPdfResources = require('./scripts/copyPdfResources');
+
+// Here, so that every way of bundling the app has them.
+copyPdfResources();
 
 const config = getDefaultConfig(__dirname);
 const escaped = (path) => path.replace(/[\\^$.*+?()[\]{}|]/g, '\\$&');

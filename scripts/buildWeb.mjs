@@ -2,6 +2,7 @@ import { cpSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, constants, gzipSync } from 'node:zlib';
+import copyPdfResources from './copyPdfResources.js';
 import { filesIn, ROOT, run, whenChanged } from './run.mjs';
 
 const WEB = join(ROOT, 'dist', 'web');
@@ -48,14 +49,17 @@ async function compress(file) {
   );
 }
 
-export const buildWeb = () =>
-  whenChanged('dist/.web-built', [...SOURCES, ...CONFIGURATION], async () => {
+export function buildWeb() {
+  // Before the sources are compared, or the next start would find them changed and build again.
+  copyPdfResources();
+  return whenChanged('dist/.web-built', [...SOURCES, ...CONFIGURATION], async () => {
     run('expo', ['export', '--platform', 'web', '--output-dir', 'dist/web']);
     copyFonts();
     await writeServiceWorker();
     await Promise.all(
       filesIn(WEB)
-        .filter((file) => /\.(m?js|css|html)$/.test(file))
+        .filter((file) => /\.(m?js|json|wasm|css|html)$/.test(file))
         .map(compress),
     );
   });
+}

@@ -44,3 +44,10 @@ export function checkPickedFile(file: { name: string; sizeBytes: number; mimeTyp
   if (file.sizeBytes > LIMITS.uploadBytes) throw fileTooLarge();
   if (!FILE_TYPES[extensionOf(file.name)] && !familyOf(file.mimeType ?? '')) throw wrongFileType();
 }
+
+/** What a picker offers. */
+export const UPLOAD_TYPES = [...new Set(Object.values(FILE_TYPES).map(({ mimeType }) => mimeType))];
+
+/** Everything else goes to the system's viewer. */
+export const isShownInApp = (mimeType: string): boolean =>
+  ['pdf', 'image'].includes(familyOf(mimeType) ?? '');

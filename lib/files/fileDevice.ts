@@ -1,0 +1,125 @@
+import { Directory, File, Paths } from 'expo-file-system';
+import { readAsStringAsync } from 'expo-file-system/legacy';
+import { startActivityAsync } from 'expo-intent-launcher';
+import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
+import { nameOnDisk } from '../../utils/files/describeFile';
+import type { FileRef } from '../../utils/files/FileRef';
+import { Refusal } from '../../utils/model/errors';
+import { copyName, copyNamed, type Copy, type FileDevice } from './Copy';
+import { brokenDownload, noRoom } from './fileErrors';
+
+const GRANT_READ_URI_PERMISSION = 1;
+/** A name holds 255 bytes, and a character takes up to four. */
+const LONGEST_STEM = 60;
+
+const FOLDERS = {
+  // The system empties the cache when it needs room, and never the documents.
+  saved: () => new Directory(Paths.document, 'saved-files'),
+  cached: () => new Directory(Paths.cache, 'opened-files'),
+  arriving: () => new Directory(Paths.cache, 'arriving-files'),
+  handedOver: () => new Directory(Paths.cache, 'shared-files'),
+  picked: () => new Directory(Paths.cache, 'DocumentPicker'),
+};
+
+const fileOf = (copy: Copy) => new File(FOLDERS[copy.shelf](), copyName(copy));
+/** An open file may be saved, or no longer saved, at any time. */
+const onEitherShelf = (copy: Copy) => {
+  const saved = fileOf({ ...copy, shelf: 'saved' });
+  return saved.exists ? saved : fileOf({ ...copy, shelf: 'cached' });
+};
+const handOverFolder = (copy: Copy) => new Directory(FOLDERS.handedOver(), copyName(copy));
+
+function created(folder: Directory): Directory {
+  folder.create({ intermediates: true, idempotent: true });
+  return folder;
+}
+
+function discard(entry: File | Directory): void {
+  if (entry.exists) entry.delete();
+}
+
+async function shelve(file: File, copy: Copy): Promise<void> {
+  created(FOLDERS[copy.shelf]());
+  await file.move(fileOf(copy), { overwrite: true });
+}
+
+/** Other apps show the name that the file has on disk. */
+async function underItsName(copy: Copy, ref: FileRef): Promise<File> {
+  const name = nameOnDisk(ref);
+  const dot = name.lastIndexOf('.');
+  const stem = [...name.slice(0, dot)].slice(0, LONGEST_STEM).join('');
+  const named = new File(created(handOverFolder(copy)), stem + name.slice(dot));
+  await onEitherShelf(copy).copy(named, { overwrite: true });
+  return named;
+}
+
+async function share(copy: Copy, ref: FileRef): Promise<void> {
+  const { uri } = await underItsName(copy, ref);
+  await shareAsync(uri, { mimeType: ref.mimeType, dialogTitle: ref.name });
+}
+
+async function openInAndroidViewer(copy: Copy, ref: FileRef): Promise<void> {
+  const { contentUri } = await underItsName(copy, ref);
+  const intent = { data: contentUri, type: ref.mimeType, flags: GRANT_READ_URI_PERMISSION };
+  await startActivityAsync('android.intent.action.VIEW', intent).catch(() => {
+    throw new Refusal('file_type', 'No app on this device opened this file. Install one, or use Share.');
+  });
+}
+
+export const fileDevice: FileDevice = {
+  outsideLabel: 'Open in another app',
+
+  list: async () =>
+    (['saved', 'cached'] as const).flatMap((shelf) =>
+      created(FOLDERS[shelf]())
+        .list()
+        .map(({ name }) => copyNamed(shelf, name)),
+    ),
+
+  async download(copy, { url, sizeBytes, signal, onProgress }) {
+    if (Paths.availableDiskSpace < sizeBytes) throw noRoom();
+    const arriving = new File(created(FOLDERS.arriving()), copyName(copy));
+    try {
+      await File.downloadFileAsync(url, arriving, {
+        idempotent: true,
+        signal,
+        onProgress: ({ bytesWritten }) => onProgress(bytesWritten),
+      }).catch(() => {
+        throw brokenDownload();
+      });
+      // The reply's headers are not told, so its size is what exposes a captive portal's page.
+      if (arriving.size !== sizeBytes) throw brokenDownload();
+    } catch (error) {
+      discard(arriving);
+      throw error;
+    }
+    await shelve(arriving, copy);
+  },
+
+  move: (copy, shelf) => shelve(fileOf(copy), { ...copy, shelf }),
+
+  async open(copy) {
+    if (!fileOf(copy).exists) return undefined;
+    return {
+      readPart: (start, end) =>
+        readAsStringAsync(onEitherShelf(copy).uri, {
+          encoding: 'base64',
+          position: start,
+          length: end - start,
+        }),
+      // The share sheet is where iOS lists the apps that can open a file.
+      openOutside: (ref) => (Platform.OS === 'android' ? openInAndroidViewer : share)(copy, ref),
+      share: (ref) => share(copy, ref),
+    };
+  },
+
+  async remove(copy) {
+    discard(fileOf(copy));
+    discard(handOverFolder(copy));
+  },
+
+  async removeAll() {
+    for (const folder of Object.values(FOLDERS)) discard(folder());
+  },
+};
