@@ -81,6 +81,11 @@ test('a calendar is imported for a chosen audience, and other dates are pointed 
     },
     { title: 'Band travels in' },
   ]);
+
+  await pageAction(page, 'Import');
+  await chooseFile(page, fixture('bug-windows-zone-no-definition.ics'));
+  await expect(line(page, /Call with Paris caterer.*Left out or deleted earlier/)).not.toBeChecked();
+  await expect(button(page, /Who will see the added moments Hidden from clients/)).toBeVisible();
 });
 
 test('pasted cells are remapped, a price stays out, and the mapping is remembered @phone', async ({
@@ -167,7 +172,7 @@ test('a new version updates the timeline, keeps an edit made in the app, and is 
   await expect(button(page, '1 question left')).toBeDisabled();
   await inspect(page, 'import-again');
   await page.getByRole('radio', { name: 'Same moment' }).click();
-  await expect(text(page, '1 added · 1 moved · 1 changed · 1 removed · 2 unchanged')).toBeVisible();
+  await expect(text(page, '1 to add · 1 to move · 1 to change · 1 to remove · 2 unchanged')).toBeVisible();
   await line(page, /Doors.*Was Thu 12 Jun, 18:00/).scrollIntoViewIfNeeded();
   await inspect(page, 'import-changes');
   await confirm(page, 'Apply 4 changes');
@@ -180,7 +185,10 @@ test('a new version updates the timeline, keeps an edit made in the app, and is 
   ]);
 
   await pageAction(page, 'Import');
+  await expect(text(page, 'Gala v2.csv')).toBeVisible();
+  await inspect(page, 'import-earlier');
   await button(page, 'Undo the import of Gala v2.csv').click();
+  await button(page, 'Undo import').click();
   await expect(text(page, 'Gala v1.csv')).toBeVisible();
   expect(await content()).toEqual(before);
 });
@@ -202,13 +210,23 @@ test('a bad file is explained, a worksheet is chosen, and the notice undoes the 
       [title, { serial: 0.375 }],
     ]),
   });
-  await chooseFile(page, made('run.xlsx', workbookOf([tab('Day 1', 'Build'), tab('Day 3', 'Strike')])));
+  const workbook = made('run.xlsx', workbookOf([tab('Day 1', 'Build'), tab('Day 3', 'Strike')]));
+  await chooseFile(page, workbook);
   await select(page, 'Worksheet', 'Day 3');
   await expect(line(page, /Strike Fri 13 Jun, 09:00/)).toBeVisible();
   await confirm(page, 'Add 1 moment');
+
+  await pageAction(page, 'Import');
+  await chooseFile(page, workbook);
+  await expect(text(page, '1 unchanged')).toBeVisible();
+  await select(page, 'Worksheet', 'Day 1');
+  await expect(text(page, 'A new sheet')).toBeVisible();
+
+  await confirm(page, 'Add 1 moment');
   await button(page, 'Undo').click();
-  await expect(heading(page, 'No moments yet')).toBeVisible();
-  expect(await moments()).toEqual([]);
+  await expect(button(page, /Build/)).toBeHidden();
+  await expect(text(page, 'Import undone')).toBeVisible();
+  expect(await moments()).toMatchObject([{ title: 'Strike' }]);
 });
 
 test('the preview outlasts going offline, and another editor’s import is not doubled', async ({

@@ -1,7 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 import { pickFiles } from '../../lib/files/pickFile';
 import type { RememberedSheet } from '../../utils/import/match/memory';
-import { recallChoices } from '../../utils/import/match/recall';
+import { recallChoices, recallWorksheet } from '../../utils/import/match/recall';
 import type { Source } from '../../utils/import/openSource';
 import type { Pace } from '../../utils/import/reading';
 import type { ReadChoices, SourceReading } from '../../utils/import/readSource';
@@ -61,7 +61,8 @@ export function useImportFile(imported: ImportedSheets) {
       const formats = await loadFormats();
       const { fileName, source, sheets } = await open(formats, paceFrom(0));
       const span = { startAt, endAt, timeZone };
-      const reading = await formats.readSource(source, span, choices, paceFrom(0.5), (layout, worksheet) =>
+      const settled = { worksheet: recallWorksheet(source, fileName, sheets), ...choices };
+      const reading = await formats.readSource(source, span, settled, paceFrom(0.5), (layout, worksheet) =>
         recallChoices(layout, worksheet, fileName, sheets),
       );
       if (isCurrent())

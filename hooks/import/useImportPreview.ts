@@ -8,8 +8,10 @@ import { recallSheet } from '../../utils/import/match/recall';
 import { toBatch } from '../../utils/import/match/toBatch';
 import type { SourceReading } from '../../utils/import/readSource';
 import { isRefusal, messageOf } from '../../utils/model/errors';
+import type { Audience } from '../../utils/model/records';
 import { count } from '../../utils/words';
 import { useEventRequest } from '../useEventRequest';
+import { useMembers } from '../useMembers';
 import { PATIENTLY, type ImportedSheets } from './useImportedSheets';
 import type { ImportFile } from './useImportFile';
 import { useImportTimeline } from './useImportTimeline';
@@ -41,7 +43,8 @@ export function useImportPreview(
   const [sending, setSending] = useState<Timeline | null>(null);
   const timeline = sending ?? live;
   const [error, setError] = useState<string | null>(null);
-  const [audience, setAudience] = useState(EVERYONE);
+  const [chosenAudience, setAudience] = useState<Audience | null>(null);
+  const members = useMembers();
   const fresh = useMemo((): Decided => ({ reading, answers: {}, ticks: {} }), [reading]);
   const [lastDecided, setDecided] = useState(fresh);
   const decided = lastDecided.reading === reading ? lastDecided : fresh;
@@ -60,6 +63,12 @@ export function useImportPreview(
     [incoming, reading, sheet, timeline],
   );
   const plan = useMemo(() => planImport(comparison, answers), [comparison, answers]);
+  // New rows of a sheet that was kept from the client stay kept from them.
+  const { visibleRoles, visibleMemberIds } = chosenAudience ?? sheet ?? EVERYONE;
+  const audience = {
+    visibleRoles,
+    visibleMemberIds: visibleMemberIds.filter((id) => members.some((member) => member.id === id)),
+  };
   const ticked = plan.lines.filter((line) => isTicked(line, ticks));
   const onlyAdds = ticked.every((line) => line.kind === 'added');
 
@@ -75,7 +84,7 @@ export function useImportPreview(
         ticks,
         sheet,
         sheets,
-        audience: audience === EVERYONE ? null : audience,
+        audience,
       };
       const batch = toBatch(chosen, newId);
       await request('POST', '/moments/batch', batch, PATIENTLY);

@@ -2,7 +2,7 @@ import { toMs } from '../time/days';
 import { eventDays, type EventSpan } from '../time/eventDays';
 import { formatDay } from '../time/format';
 import { timelineDay } from '../timeline/order';
-import { dotted, listOf } from '../words';
+import { dotted, fold, listOf } from '../words';
 import type { Incoming } from './match/incoming';
 import type { FileRow, RowError } from './reading';
 import type { SourceReading } from './readSource';
@@ -25,11 +25,13 @@ export function isOutsideEvent(row: Pick<FileRow, 'startsAt' | 'allDay'>, event:
   );
 }
 
-/** "Time → Start · Item → Title. Left out: Price" */
+/** "Date · Time → Start · Item → Title. Left out: Price" */
 export function describeMapping({ columns, mapping }: SourceReading): string {
   const used = columns.flatMap(({ name }, column) => {
     const field = mapping[column];
-    return field ? `${name} → ${FIELD_LABELS[field]}` : [];
+    if (!field) return [];
+    const label = FIELD_LABELS[field];
+    return [field, fold(label)].includes(fold(name)) ? label : `${name}\u00a0→\u00a0${label}`;
   });
   const left = columns.filter(({ example }, column) => example && !mapping[column]).map(({ name }) => name);
   return [dotted(...used), left.length > 0 && `Left out: ${left.join(', ')}`].filter(Boolean).join('\n');

@@ -5,7 +5,7 @@ import { LIMITS } from '../model/limits';
 import { splitEntries, type Calendar } from './calendar/splitEntries';
 import { unfold } from './calendar/unfold';
 import type { Pace } from './reading';
-import { readDelimited } from './sheet/readDelimited';
+import { checkRowCount, readDelimited } from './sheet/readDelimited';
 import { readWorkbook } from './sheet/readWorkbook';
 import type { Table } from './sheet/table';
 
@@ -49,5 +49,7 @@ export async function openFile(bytes: Uint8Array, pace: Pace): Promise<Source> {
   if (head.startsWith('PK\x03\x04')) return { kind: 'sheet', tables: await readWorkbook(bytes, pace) };
   const other = OTHER_FORMATS.find(([signature]) => signature.test(head));
   if (other) throw new Refusal('file_type', other[1]);
-  return openText(decode(CALENDAR.test(head) ? unfold(bytes) : bytes), pace);
+  if (CALENDAR.test(head)) return openText(decode(unfold(bytes)), pace);
+  checkRowCount(bytes);
+  return openText(decode(bytes), pace);
 }

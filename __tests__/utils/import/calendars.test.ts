@@ -101,6 +101,14 @@ test('text loses its escapes, and place and note come along', async () => {
   ]);
 });
 
+test.each(['\n', '\r', '\r\r\n'])(
+  'a file with %j line ends keeps folded titles and line numbers',
+  async (end) => {
+    const text = calendarOf('SUMMARY:Do| ors|DTSTART:20270611T080000', 'SUMMARY:B').replaceAll('\r\n', end);
+    expect(await outline(Buffer.from(text))).toEqual(['06-11 08:00 Doors', '7 missing start']);
+  },
+);
+
 test('a calendar that is cut off is refused, since its missing entries would be offered for removal', async () => {
   await expect(read(calendarOf('SUMMARY:A|DTSTART:20270611T100000').slice(0, 50))).rejects.toThrow('cut off');
 });

@@ -23,6 +23,18 @@ export const OVER_LIMIT = [
   ['a file over 10 MB', () => new Uint8Array(10 * 2 ** 20 + 1), '10 MB'],
   ['10,001 rows', () => csv(10_001), '10,000 moments'],
   ['9 MB of rows', () => csv(330_000), '10,000 moments'],
+  [
+    'a calendar of 100,000 entries',
+    () =>
+      strToU8(
+        calendarOf(
+          rows(100_000)
+            .map(([title]) => `SUMMARY:${title}|DTSTART:20270612T100000`)
+            .join('|END:VEVENT|BEGIN:VEVENT|'),
+        ),
+      ),
+    '10,000 moments',
+  ],
   ['a worksheet of 100,000 rows', () => worksheet(sheetXml([HEADER, ...rows(100_000)])), '10,000 moments'],
   [
     'a worksheet with one far cell',

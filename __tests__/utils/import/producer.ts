@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { EVERYONE } from '../../../utils/access/audience';
 import { toIncoming } from '../../../utils/import/match/incoming';
 import { compare, isTicked, planImport } from '../../../utils/import/match/planImport';
 import { recallChoices, recallSheet } from '../../../utils/import/match/recall';
@@ -28,7 +29,7 @@ export async function preview(
     reading,
     plan,
     ticks: byLine,
-    audience: null,
+    audience: EVERYONE,
     sheet,
     sheets,
     name,

@@ -228,6 +228,27 @@ describe('rows', () => {
     expect((await read(text)).skipped.map((row) => row.line)).toEqual([3, 5, 7, 8, 11, 12]);
   });
 
+  test.each([
+    ['Load-in Saturday 12 June Hall 2,', []],
+    ['SATURDAY SHOW DAY,', []],
+    ['== Day 2 ==,', []],
+    [',Show day 12/06/2027', []],
+    ['Saturday 12 June,Show day', ['3 invalid time']],
+  ])('the heading %s dates the rows below', async (heading, errors) => {
+    expect(await outline(`time,item\n10:00,A\n${heading}\n11:00,B`)).toEqual([
+      '06-11 10:00 A',
+      '06-12 11:00 B',
+      ...errors,
+    ]);
+  });
+
+  test('a title that names a day, a revision date and a footer date nothing', async () => {
+    expect(await outline('time,item\n,Sunday roast\nUpdated: 12 June,\n11:00,B\n03/05/2027,')).toEqual([
+      '06-11 11:00 B',
+      '2 missing start',
+    ]);
+  });
+
   test('rows below a bad date do not take the date above it', async () => {
     expect(await outline('date,start,title\n2027-06-11,10:00,A\n2027-06-31,10:00,B\n,11:00,C')).toEqual([
       '06-11 10:00 A',

@@ -14,13 +14,22 @@ import { Card, Column, Group, RowCard } from '../../ui/layout';
 import { Row } from '../../ui/Row';
 import { Text } from '../../ui/Text';
 import { TextField } from '../../ui/TextField';
+import { useConfirm } from '../../ui/useConfirm';
 import { ReadingProgress } from './ReadingProgress';
 
 function EarlierImports({ sheets, undo }: ImportedSheets) {
   const zone = useZone();
   const now = useNow();
   const online = useOnline();
+  const { confirm, dialog } = useConfirm();
   if (sheets.length === 0) return null;
+
+  async function askToUndo(name: string, batchId: string): Promise<void> {
+    const text = `Everything that ${name} added, moved or removed is put back as it was, for everyone.`;
+    if (await confirm({ title: 'Undo this import?', text, confirm: 'Undo import', danger: true }))
+      await undo.run(batchId);
+  }
+
   return (
     <Group title="Imported before">
       <RowCard>
@@ -37,13 +46,14 @@ function EarlierImports({ sheets, undo }: ImportedSheets) {
                   label="Undo"
                   spoken={`Undo the import of ${name}`}
                   disabled={!online || undo.busy}
-                  onPress={() => undo.run(batchId)}
+                  onPress={() => askToUndo(name, batchId)}
                 />
               )
             }
           />
         ))}
       </RowCard>
+      {dialog}
     </Group>
   );
 }

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { ImportFileState } from '../../../hooks/import/useImportFile';
 import type { ImportPreviewState } from '../../../hooks/import/useImportPreview';
 import { useBook } from '../../../hooks/useBook';
+import { useLayout } from '../../../hooks/useLayout';
 import { useNow } from '../../../hooks/useNow';
 import { audienceLabel } from '../../../utils/access/describeAudience';
 import { describeMapping } from '../../../utils/import/describe';
@@ -63,6 +64,7 @@ interface Props {
 
 function Columns({ reading, choose }: Omit<Props, 'preview'>) {
   const { columns, mapping, missing, guessed } = reading;
+  const width = useLayout() === 'stack' ? '50%' : '25%';
   const named = (fields: Field[]) => listOf(fields.map((field) => FIELD_LABELS[field].toLowerCase()));
   return (
     <Setting
@@ -81,10 +83,10 @@ function Columns({ reading, choose }: Omit<Props, 'preview'>) {
           />
         )
       )}
-      <Line wrap gap={12} style={styles.grid}>
+      <Line wrap gap={0} style={styles.grid}>
         {columns.map(({ name, header, example }, column) =>
           header || example ? (
-            <View key={column} style={styles.column}>
+            <View key={column} style={[styles.column, { width }]}>
               <SelectField
                 label={name}
                 hint={example.replace(/\s+/g, ' ').replace(/(.{32}).+/, '$1…') || 'Empty'}
@@ -152,6 +154,6 @@ export function ImportSettings({ reading, choose, preview }: Props) {
 const styles = StyleSheet.create({
   setting: { minHeight: 56, paddingHorizontal: 16, paddingVertical: 10 },
   opened: { padding: 16, paddingTop: 6 },
-  grid: { alignItems: 'flex-start' },
-  column: { flexGrow: 1, flexShrink: 1, flexBasis: 135, maxWidth: 230 },
+  grid: { alignItems: 'flex-start', margin: -6 },
+  column: { padding: 6 },
 });

@@ -9,6 +9,7 @@ import { StyleSheet } from 'react-native';
 import type { ImportFile, ImportFileState } from '../../../hooks/import/useImportFile';
 import type { ImportPreviewState } from '../../../hooks/import/useImportPreview';
 import { describePlaces, isOutsideEvent } from '../../../utils/import/describe';
+import { isTicked } from '../../../utils/import/match/planImport';
 import { formatEventDates, zoneCity } from '../../../utils/time/format';
 import { count, dotted } from '../../../utils/words';
 import { Banner } from '../../ui/Banner';
@@ -18,7 +19,13 @@ import { Text } from '../../ui/Text';
 import { ImportSettings } from './ImportSettings';
 import { SheetQuestions } from './SheetQuestions';
 
-const KINDS = ['added', 'moved', 'changed', 'removed', 'unchanged'] as const;
+const TALLY = {
+  added: 'to add',
+  moved: 'to move',
+  changed: 'to change',
+  removed: 'to remove',
+  unchanged: 'unchanged',
+};
 
 interface Props {
   file: ImportFile;
@@ -29,14 +36,16 @@ interface Props {
 export function PreviewHeader({ file, choose, preview }: Props) {
   const { reading } = file;
   const { rows, errors } = reading;
-  const { incoming, lines, timeline } = preview;
+  const { incoming, lines, ticks, timeline } = preview;
   const { event } = timeline;
   const outside = useMemo(() => rows.filter((row) => isOutsideEvent(row, event)).length, [rows, event]);
   const places = useMemo(() => describePlaces(incoming), [incoming]);
   const isWaiting = reading.missing.length > 0 || (reading.ambiguous !== null && !reading.dateOrder);
-  const tally = KINDS.map((kind) => {
-    const amount = lines.filter((line) => line.kind === kind).length;
-    return amount > 0 && count(amount, kind, kind);
+  const tally = Object.entries(TALLY).map(([kind, words]) => {
+    const amount = lines.filter(
+      (line) => line.kind === kind && (kind === 'unchanged' || isTicked(line, ticks)),
+    ).length;
+    return amount > 0 && count(amount, words, words);
   });
 
   return (
@@ -47,7 +56,7 @@ export function PreviewHeader({ file, choose, preview }: Props) {
             {file.name}
           </Text>
           <Text kind="small" tone="muted">
-            {dotted(...tally, `${zoneCity(event.timeZone)} time`)}
+            {dotted(...tally, `${zoneCity(event.timeZone)}\u00a0time`)}
           </Text>
         </Column>
         {!isWaiting && (

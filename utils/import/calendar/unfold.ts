@@ -14,6 +14,8 @@ export function unfold(bytes: Uint8Array): Uint8Array {
       joined[length++] = byte;
       continue;
     }
+    // Some tools convert line ends twice, into CR CR LF.
+    if (byte === CR && bytes[at + 1] === CR && bytes[at + 2] === LF) at++;
     if (byte === CR && bytes[at + 1] === LF) at++;
     breaks++;
     if (bytes[at + 1] === SPACE || bytes[at + 1] === TAB) at++;

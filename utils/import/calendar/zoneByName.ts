@@ -46,6 +46,7 @@ function labelledZone(places: string, offset: number, year: string): string | un
 
 /** The IANA zone or fixed offset that a TZID without a definition means, if that is certain. */
 export function zoneByName(name: string, year: string): string | number | undefined {
+  if (/^tzone:.*\/utc$/i.test(name)) return 0;
   const known = windowsZone(name);
   if (known) return known;
   const label = LABEL.exec(name);

@@ -1,5 +1,15 @@
 import { mixed, object, type InferType } from 'yup';
-import { choice, flag, id, instant, list, optionalText, text, wholeNumber } from '../../model/fields';
+import {
+  audience,
+  choice,
+  flag,
+  id,
+  instant,
+  list,
+  optionalText,
+  text,
+  wholeNumber,
+} from '../../model/fields';
 import { LIMITS } from '../../model/limits';
 import { momentSchema } from '../../model/recordSchemas';
 import { isDay } from '../../time/parse';
@@ -44,6 +54,9 @@ export const sheetSchema = object({
   rows: list('Rows', mixed(), 2 * LIMITS.importMoments).required(),
   /** Digests of the titles of rows that could not be read, so that they are known next time. */
   unread: list('Unread rows', text('Unread row', DIGEST_LENGTH), 2 * LIMITS.importMoments).required(),
+  /** Who was to see the added moments. The next version's additions start from it. */
+  visibleRoles: audience().visibleRoles.required(),
+  visibleMemberIds: audience().visibleMemberIds.required(),
   /** The highest `revision` among the sheets that the preview was made from, or 0. */
   basedOn: wholeNumber('basedOn', 0, Number.MAX_SAFE_INTEGER).required(),
 });

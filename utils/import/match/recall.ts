@@ -1,4 +1,5 @@
 import { groupBy } from '../groupBy';
+import type { Source } from '../openSource';
 import type { SourceReading } from '../readSource';
 import type { Mapping } from '../sheet/fields';
 import type { Layout } from '../sheet/findLayout';
@@ -20,6 +21,13 @@ const withoutVersion = (name: string): string =>
 /** Pasted cells have no name. */
 const isNamesake = (fileName: string | null, sheet: RememberedSheet): boolean =>
   fileName !== null && withoutVersion(fileName) === withoutVersion(sheet.name);
+
+/** The tab that was last imported from a workbook of this name, if it still has rows. */
+export function recallWorksheet(source: Source, fileName: string | null, sheets: RememberedSheet[]) {
+  const tabs = source.kind === 'sheet' ? source.tables.filter(({ rows }) => rows.length > 0) : [];
+  const isThere = (sheet: RememberedSheet) => tabs.some(({ worksheet }) => worksheet === sheet.worksheet);
+  return sheets.find((sheet) => isNamesake(fileName, sheet) && isThere(sheet))?.worksheet;
+}
 
 function recallMapping({ columns, mapping }: Layout, sheet: RememberedSheet): Mapping {
   const known = groupBy(sheet.columns, (column) => plainName(column.name));

@@ -1,5 +1,6 @@
 import { Refusal } from '../../model/errors';
 import { LIMITS } from '../../model/limits';
+import { GUEST_ROLES } from '../../model/people';
 import type { Audience } from '../../model/records';
 import { count } from '../../words';
 import type { SourceReading } from '../readSource';
@@ -21,8 +22,8 @@ interface Confirmed {
   reading: SourceReading;
   plan: Plan;
   ticks: Decisions;
-  /** Who sees the added moments, when that is not everyone. */
-  audience: Audience | null;
+  /** Who sees the added moments. */
+  audience: Audience;
   /** The sheet that this is a new version of, among all that the event has. */
   sheet: RememberedSheet | null;
   sheets: RememberedSheet[];
@@ -39,6 +40,7 @@ export function toBatch(confirmed: Confirmed, newId: () => string): ImportBatch 
   const { reading, plan, ticks, audience, sheet, sheets, name } = confirmed;
   const batch: Omit<ImportBatch, 'sheet'> = { batchId: newId(), create: [], update: [], delete: [] };
   const rows: RememberedRow[] = [];
+  const isForEveryone = GUEST_ROLES.every((role) => audience.visibleRoles.includes(role));
 
   for (const line of plan.lines) {
     const ticked = isTicked(line, ticks);
@@ -47,7 +49,7 @@ export function toBatch(confirmed: Confirmed, newId: () => string): ImportBatch 
       const id = newId();
       rows.push(remember(line.incoming, id));
       const filled = only(line.incoming.fields, (value) => value != null && value !== false);
-      if (ticked) batch.create.push({ id, ...filled, ...audience });
+      if (ticked) batch.create.push({ id, ...filled, ...(!isForEveryone && audience) });
     } else if (line.kind === 'removed') {
       // One that the producer chose to keep is forgotten, and counts as added by hand from now on.
       if (ticked) batch.delete.push(line.moment.id);
@@ -80,6 +82,7 @@ export function toBatch(confirmed: Confirmed, newId: () => string): ImportBatch 
       })),
       rows: [...rows, ...plan.carried],
       unread: reading.errors.map(({ title }) => titleDigest(title)),
+      ...audience,
       basedOn: Math.max(0, ...sheets.map(({ revision }) => revision)),
     },
   };

@@ -22,7 +22,7 @@ export const plainText = (cell: string): string =>
     : fold(cell.normalize('NFKC'))
         .replace(/[\u2010-\u2015\u2212]/g, '-')
         .replace(/\s+/g, ' ')
-        .replace(/^'/, '')
+        .replace(/^'|^="|"$/g, '')
         .trim();
 
 const NAMED: [RegExp, string][] = [

@@ -116,17 +116,36 @@ export function parseDate(text: string, event: EventDays): DateReadings | null {
   return date ? either(toDay(year, (MONTH_OF.get(monthWord) ?? 0) + 1, date, event)) : null;
 }
 
+const NOT_A_SHOW_DAY = /\b(updated|printed|revised|issued|exported|version|stand|mis a jour|actualizado)\b/;
+const RANGE_OF_DAYS = /\b\d\d?(st|nd|rd|th)? - \d/;
+const COUNTED = /^((?:day|jour|tag|dia) ?\d\d?)\b[ ,]*(.*)/;
+
 /** The date in a heading such as "Day 2 – Sunday 13 June: conference". A range of dates is none. */
 export function parseHeadingDate(text: string, event: EventDays): DateReadings | null {
   const bare = text.replace(/^[^a-z0-9]+|[^a-z0-9]+$/g, '');
-  const parts = bare.split(/ - |[:|·•()]|, (?=[a-z]{4})/).map((part) => part.trim());
-  if (/\b\d\d?(st|nd|rd|th)? - \d/.test(bare.replace(/^(day|jour|tag|dia) /, '$1'))) return null;
-  const counted = /^((?:day|jour|tag|dia) ?\d\d?)\b[ ,]*(.*)/.exec(bare);
-  const candidates = [bare, ...parts, counted?.[2] ?? '', counted?.[1] ?? ''].filter((part) =>
-    /[a-z./-]/.test(part),
-  );
-  const isCounted = (part: string) => Number(DAY_WORD.test(part));
-  candidates.sort((a, b) => isCounted(a) - isCounted(b));
-  const dates = candidates.flatMap((part) => parseDate(part, event) ?? []);
+  const [, counted = '', rest = bare] = COUNTED.exec(bare) ?? [];
+  if (NOT_A_SHOW_DAY.test(bare) || RANGE_OF_DAYS.test(rest)) return null;
+  const parts = rest.split(/(?:^| )- |[:|·•()]|, (?=[a-z]{4})/).map((part) => part.trim());
+  // A date that is spelled out is surer than "Day 2", so that comes last.
+  const dates = [rest, ...parts, counted]
+    .filter((part) => /[a-z./-]/.test(part))
+    .flatMap((part) => parseDate(part, event) ?? []);
   return dates.find((date) => date['day-first'] ?? date['month-first']) ?? dates[0] ?? null;
+}
+
+const LONGEST_DATE = 6;
+
+/** The longest run of words that is a date, in a heading such as "Load-in Friday 11 June Hall 2". */
+export function findDateIn(text: string, event: EventDays): DateReadings | null {
+  const words = NOT_A_SHOW_DAY.test(text) ? [] : text.split(/[ ,]+/);
+  const isTelling = (word: string) =>
+    (word.length > 4 && WEEKDAY_OF.has(word)) || MONTH_OF.has(word) || /\d\W\d+\W\d/.test(word);
+  for (let length = LONGEST_DATE; length > 0; length--) {
+    for (let at = 0; at + length <= words.length; at++) {
+      const run = words.slice(at, at + length);
+      const date = run.some(isTelling) ? parseDate(run.join(' '), event) : null;
+      if (date?.['day-first'] ?? date?.['month-first']) return date;
+    }
+  }
+  return null;
 }

@@ -11,6 +11,7 @@ const ROWS_PER_PASS = 2_000;
 /** As many as a worksheet has. */
 const MAX_LINES = 2 ** 20;
 const MAX_STRAY_QUOTES = 100;
+const [LF, QUOTE, ZERO] = [10, 34, 48];
 
 /** The separator that uncovers known headers and times. Counting separators fails on cells full of commas. */
 function findSeparator(text: string): string {
@@ -32,8 +33,24 @@ function findSeparator(text: string): string {
 
 function countLines(text: string, from: number, to: number): number {
   let lines = 0;
-  for (let at = from; at < to; at++) if (text.charCodeAt(at) === 10) lines++;
+  for (let at = from; at < to; at++) if (text.charCodeAt(at) === LF) lines++;
   return lines;
+}
+
+/** Counts the rows that hold a figure, so that a file far past the limit is refused before the slow decoding. */
+export function checkRowCount(bytes: Uint8Array): void {
+  let rows = 0;
+  let isQuoted = false;
+  let hasFigure = false;
+  for (let at = 0; at < bytes.length; at++) {
+    const byte = bytes[at] as number;
+    if (byte === QUOTE) isQuoted = !isQuoted;
+    else if (byte >= ZERO && byte <= ZERO + 9) hasFigure = true;
+    else if (byte === LF && hasFigure && !isQuoted) {
+      if (++rows > MAX_ROWS) throw tooManyMoments();
+      hasFigure = false;
+    }
+  }
 }
 
 /** CSV, TSV or pasted cells, with `\n` for every line break. */

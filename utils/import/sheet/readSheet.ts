@@ -72,11 +72,15 @@ function dayInHeadings(table: Table, layout: Layout, event: EventDays): string |
 }
 
 function datesOf(lines: SheetLine[]): AmbiguousDate[] {
-  return lines.flatMap(({ row, date, startDate, endDate }) =>
-    [date, startDate, endDate].flatMap((cell) =>
-      cell?.readings ? [{ line: row.line, text: cell.text, days: cell.readings }] : [],
-    ),
-  );
+  // A footer dates nothing.
+  const end = lines.map((line) => line.isHeading).lastIndexOf(false) + 1;
+  return lines
+    .slice(0, end)
+    .flatMap(({ row, date, startDate, endDate }) =>
+      [date, startDate, endDate].flatMap((cell) =>
+        cell?.readings ? [{ line: row.line, text: cell.text, days: cell.readings }] : [],
+      ),
+    );
 }
 
 export async function readSheet(

@@ -66,6 +66,8 @@ function toRows(data: SheetData): TableRow[] {
   return data.flatMap((values, index) => {
     const cells = values.slice(0, MAX_COLUMNS).map((value, column) => {
       if (value instanceof Date) return writeDate(value, timedColumns.has(column));
+      // A formula leaves 45 as 44.99999999999997.
+      if (typeof value === 'number') return String(Number(value.toPrecision(14)));
       return tidyCell(String(value ?? '').replace(/\r\n?/g, '\n'));
     });
     return cells.some(Boolean) ? [{ line: index + 1, cells }] : [];

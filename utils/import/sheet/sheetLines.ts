@@ -4,7 +4,7 @@ import { FIELDS, type Field, type Mapping } from './fields';
 import type { Layout } from './findLayout';
 import { unguardFormula } from './formulaGuard';
 import { isDayFraction, plainText } from './parseClock';
-import { parseDate, parseHeadingDate, type DateReadings } from './parseDate';
+import { findDateIn, parseDate, parseHeadingDate, type DateReadings } from './parseDate';
 import { parseWhen, type When } from './parseWhen';
 import type { TableRow } from './table';
 
@@ -92,11 +92,14 @@ export function lineParser(rows: TableRow[], layout: Layout, mapping: Mapping, e
       const isBlank = !text.title && !text.start && !text.end && !text.duration;
       return isBlank ? { date: date(text.date ?? '') } : null;
     }
-    const readings = parseHeadingDate(plainText(first), event);
+    const isTitle = first === text.title && first !== text.start && !isSetAsHeading(first);
+    const plain = plainText(first);
+    // "Sunday roast" lacks its time, where "Load-in 11 June" heads a day.
+    const readings =
+      parseHeadingDate(plain, event) ?? (isTitle && !/\d/.test(plain) ? null : findDateIn(plain, event));
     if (readings) return { date: { text: first, readings } };
     if (first === text.date && /^[\d\s./-]+$/.test(first)) return { date: date(first) };
-    if (first === text.title && first !== text.start) return isSetAsHeading(first) ? { date: null } : null;
-    return first === text.start && /^\d/.test(first) ? null : { date: null };
+    return isTitle || (first === text.start && /^\d/.test(first)) ? null : { date: null };
   }
 
   return (row: TableRow): SheetLine => {
@@ -104,6 +107,9 @@ export function lineParser(rows: TableRow[], layout: Layout, mapping: Mapping, e
     const start = when(text.start ?? '');
     const end = text.end ? when(text.end) : (start?.until ?? null);
     const heading = start || row.broken ? null : asHeading(row, text);
+    // A start with a day but no time is an error, and still dates the rows below.
+    const dayOnly =
+      !start && !heading && /[a-z]{3}|\d\W\d+[./-]\d/i.test(text.start ?? '') ? date(text.start ?? '') : null;
     return {
       row,
       text,
@@ -111,7 +117,7 @@ export function lineParser(rows: TableRow[], layout: Layout, mapping: Mapping, e
       start,
       end,
       date: heading ? heading.date : date(text.date ?? ''),
-      startDate: date(start?.date ?? ''),
+      startDate: dayOnly?.readings ? dayOnly : date(start?.date ?? ''),
       endDate: heading ? null : date(end?.date ?? text.endDate ?? ''),
     };
   };

@@ -1,0 +1,1 @@
+export const rows = [{ route: 'GET /api/events/:eventId/imports', needs: ['timeline', 'edit'] }];
