@@ -1,5 +1,6 @@
 import AxeBuilder from '@axe-core/playwright';
 import { test as base, expect } from '@playwright/test';
+import { startTiles } from '../standins/places';
 import { PASSWORD } from '../support/client';
 import { startProgram } from '../support/program';
 
@@ -14,9 +15,10 @@ export const test = base.extend({
   settings: [{}, { option: true, scope: 'worker' }],
   server: [
     async ({ settings }, provide) => {
-      const server = await startProgram({ RATE_LIMIT: 'off', ...settings });
+      const tiles = await startTiles();
+      const server = await startProgram({ RATE_LIMIT: 'off', ...tiles.settings, ...settings });
       await provide(server);
-      await server.stop();
+      await Promise.all([server.stop(), tiles.stop()]);
     },
     { scope: 'worker' },
   ],

@@ -15,6 +15,8 @@ export interface Writer {
 export interface SectionRules<K extends SectionKind> {
   /** Every field that a new record does not have to be given. */
   defaults(writer: Writer): Partial<Omit<Stored[K], keyof BookRecord>>;
+  /** The fields that a change invalidates. They apply unless the request sets them too. */
+  outdatedBy?(changes: Record<string, unknown>, before: Stored[K]): Partial<Stored[K]>;
   /** Checks the record as a whole and may tidy it. `before` is undefined for a new one. */
   settle?(record: Unsaved<K>, before: Stored[K] | undefined, writer: Writer): Unsaved<K>;
   /** May refuse, or delete what goes with it. */

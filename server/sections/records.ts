@@ -63,7 +63,7 @@ export function updateRecord<K extends SectionKind>(
 ): Stored[K] {
   const before = find(writer, kind, id);
   checkFresh(before, fields.updatedAt as string);
-  return save(writer, kind, { ...before, ...fields }, before);
+  return save(writer, kind, { ...before, ...RULES[kind].outdatedBy?.(fields, before), ...fields }, before);
 }
 
 export function deleteRecord<K extends SectionKind>(writer: Writer, kind: K, id: string): void {

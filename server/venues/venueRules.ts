@@ -8,6 +8,9 @@ export const venueRules: SectionRules<'venues'> = {
     note: null,
     order: draft.list('venues').reduce((next, venue) => Math.max(next, venue.order + 1), 0),
   }),
+  // The old pin would send people to the old address.
+  outdatedBy: ({ address }, before) =>
+    address === undefined || address === before.address ? {} : { lat: null, lng: null },
   settle(venue) {
     if ((venue.lat === null) !== (venue.lng === null)) {
       throw new Refusal(
