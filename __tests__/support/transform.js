@@ -4,7 +4,7 @@ const { transformSync } = require('esbuild');
 module.exports = {
   process(code, sourcefile) {
     const isTypeScript = sourcefile.endsWith('.ts');
-    if (!isTypeScript && !/^(import|export)\b/m.test(code)) return { code };
+    if (!isTypeScript && !/^(import|export)\b|await import\(/m.test(code)) return { code };
     return transformSync(code, {
       sourcefile,
       loader: isTypeScript ? 'ts' : 'js',

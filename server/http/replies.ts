@@ -30,6 +30,8 @@ export const REPLIES: Record<string, object> = {
   [`GET ${E}/book`]: ref('Book'),
   ...Object.fromEntries(sectionReplies),
   [`POST ${E}/moments/batch`]: objectOf({ batchId: ID }),
+  [`PUT ${E}/moments/:id/reminder`]: ref('ReminderChoice'),
+  'PUT /api/me/device': objectOf({ pushes: { type: 'boolean' } }),
   [`PUT ${E}/tasks/:id/status`]: ref('Task'),
   [`GET ${E}/documents/:id/link`]: objectOf({ url: TEXT }),
 };
