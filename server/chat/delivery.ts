@@ -1,0 +1,53 @@
+import { LRUCache } from 'lru-cache';
+import { LARGEST_PAGE } from '../../utils/chat/Message';
+import { keyedQueue } from '../../utils/keyedQueue';
+import { SECOND } from '../../utils/time/days';
+import type { Context } from '../context';
+import { lastSeqOf, listMessages } from './messages';
+
+declare module '../live/Bus' {
+  interface Topics {
+    message: { eventId: string; seq: number };
+    read: { eventId: string; userId: string; readSeq: number };
+  }
+}
+
+/** Catches a wake-up that was lost with the process that should have sent it. */
+const SWEEP = 5 * SECOND;
+
+/** Hands each message to this process's sockets once and in order, whichever process took it. */
+export function deliverLive({ books, bus, db, jobs, live }: Context): void {
+  const delivered = new LRUCache<string, number>({ max: 50_000 });
+  const inOrder = keyedQueue();
+
+  live.beforeFirstListener(async (eventId) => {
+    if (!(await books.read(eventId))) return;
+    const seq = await lastSeqOf(db, eventId);
+    if (!live.has(eventId)) delivered.set(eventId, seq);
+  });
+
+  const deliver = (eventId: string, announced?: number) =>
+    inOrder(eventId, async () => {
+      while (live.has(eventId)) {
+        const after = delivered.get(eventId) ?? (announced ?? (await lastSeqOf(db, eventId)) + 1) - 1;
+        if (announced !== undefined && announced <= after) return;
+        const messages = await listMessages(db, eventId, { after, limit: LARGEST_PAGE });
+        for (const message of messages) {
+          await live.send(eventId, { type: 'message', eventId, message }, (member) => member.canChat);
+          delivered.set(eventId, message.seq);
+        }
+        if (messages.length < LARGEST_PAGE) return;
+      }
+    });
+
+  async function sweep(): Promise<void> {
+    for (const eventId of live.eventIds) await deliver(eventId);
+  }
+
+  bus.on('message', ({ eventId, seq }) => deliver(eventId, seq));
+  bus.on('missed', sweep);
+  jobs.every(SWEEP, sweep);
+  bus.on('read', ({ eventId, userId, readSeq }) =>
+    live.send(eventId, { type: 'read', eventId, readSeq }, (member) => member.userId === userId),
+  );
+}
