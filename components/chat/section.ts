@@ -1,0 +1,11 @@
+import { useUnreadCount } from '../../hooks/useChat';
+import type { SectionModule } from '../shell/SectionModule';
+import { AttachmentSheet } from './AttachmentSheet';
+import { ChatScreen } from './ChatScreen';
+import { DocumentChoiceSheet } from './DocumentChoiceSheet';
+
+export const chatSection: SectionModule = {
+  Screen: ChatScreen,
+  sheets: { attachment: AttachmentSheet, document: DocumentChoiceSheet },
+  useBadge: useUnreadCount,
+};

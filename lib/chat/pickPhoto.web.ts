@@ -1,0 +1,3 @@
+import { pickFiles } from '../files/pickFile';
+
+export const pickPhoto = () => pickFiles({ types: ['image/*'] });
