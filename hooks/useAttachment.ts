@@ -40,5 +40,8 @@ export function usePreview(file: FileRef): { uri: string | undefined; onError():
     );
   }, [isMissing, online]);
   // A kept link may have expired. When a fresh one fails too, the picture's icon stays.
-  return { uri: link.uri, onError: () => setLink(({ isFresh }) => ({ uri: undefined, isFresh: isFresh && online })) };
+  return {
+    uri: link.uri,
+    onError: () => setLink(({ isFresh }) => ({ uri: undefined, isFresh: isFresh && online })),
+  };
 }

@@ -19,7 +19,11 @@ export function AttachButton() {
     { label: 'File', icon: mdiFileOutline, onPress: pickFile, ...offline },
   ];
   if (hasDocuments)
-    actions.push({ label: 'From Documents', icon: mdiFolderOutline, onPress: () => go.sheet('chat', 'document') });
+    actions.push({
+      label: 'From Documents',
+      icon: mdiFolderOutline,
+      onPress: () => go.sheet('chat', 'document'),
+    });
 
   return (
     <>

@@ -25,7 +25,13 @@ function Preview({ file }: { file: FileRef }) {
     <View style={[styles.preview, { backgroundColor: usePalette().line }]}>
       <Icon path={mdiImageOutline} size={40} tone="muted" />
       {uri ? (
-        <Image alt="" source={{ uri }} resizeMethod="resize" onError={onError} style={StyleSheet.absoluteFill} />
+        <Image
+          alt=""
+          source={{ uri }}
+          resizeMethod="resize"
+          onError={onError}
+          style={StyleSheet.absoluteFill}
+        />
       ) : null}
     </View>
   );
@@ -44,7 +50,11 @@ export function Attachment({ message }: { message: Attached }) {
   }
   const detail = dotted(typeLabel(file.mimeType), formatSize(file.sizeBytes));
   return (
-    <Tap aria-label={`Open ${file.name}`} onPress={() => go.sheet('chat', 'attachment', file.fileId)} style={frame}>
+    <Tap
+      aria-label={`Open ${file.name}`}
+      onPress={() => go.sheet('chat', 'attachment', file.fileId)}
+      style={frame}
+    >
       {hasPreview(file) && <Preview key={file.fileId} file={file} />}
       <FileLine icon={iconOf(file.mimeType)} name={file.name} detail={detail} />
     </Tap>

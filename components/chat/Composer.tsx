@@ -17,7 +17,8 @@ function Room({ room }: { room: number }) {
   if (room > COUNTS_DOWN_FROM) return null;
   return room < 0 ? (
     <Text kind="small" tone="danger" role="alert" style={styles.room}>
-      A message can have at most {count(LIMITS.messageLength, 'character')}. Remove {(-room).toLocaleString('en')}.
+      A message can have at most {count(LIMITS.messageLength, 'character')}. Remove{' '}
+      {(-room).toLocaleString('en')}.
     </Text>
   ) : (
     <Text kind="small" tone="muted" digits style={styles.room}>
@@ -50,7 +51,10 @@ export function Composer({ onSend }: { onSend(): void }) {
           value={text}
           onChangeText={setText}
           onSend={submit}
-          style={[styles.input, { color: palette.text, borderColor: room < 0 ? palette.danger : palette.outline }]}
+          style={[
+            styles.input,
+            { color: palette.text, borderColor: room < 0 ? palette.danger : palette.outline },
+          ]}
         />
         <IconButton label="Send" icon={mdiSend} kind="primary" disabled={!canSend} onPress={submit} />
       </Line>

@@ -34,7 +34,9 @@ export function DocumentChoiceSheet() {
   return (
     <Sheet title="Attach from Documents" bare>
       <Column fill gap={12} style={styles.content}>
-        <Text tone="muted">People who cannot see a document in the book see neither it nor its name in the chat.</Text>
+        <Text tone="muted">
+          People who cannot see a document in the book see neither it nor its name in the chat.
+        </Text>
         <SearchField label="Search documents" value={query} onChange={setQuery} />
         {found.length === 0 ? (
           <EmptyState icon={mdiFolderOutline} title="No documents found" />

@@ -26,7 +26,9 @@ export function DraftAttachment() {
         : { icon: mdiAlertCircleOutline, name: picked.name, detail: failure, hasFailed: true };
     }
     if (!file) return UNAVAILABLE;
-    const detail = draft.attachment ? formatSize(file.sizeBytes) : 'Only for those who can see it in Documents';
+    const detail = draft.attachment
+      ? formatSize(file.sizeBytes)
+      : 'Only for those who can see it in Documents';
     return { icon: iconOf(file.mimeType), name: file.name, detail };
   }
 

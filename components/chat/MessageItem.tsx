@@ -26,7 +26,13 @@ function Separator({ label, isAccent }: { label: string; isAccent?: boolean }) {
   return (
     <Line gap={12} style={styles.separator}>
       {rule}
-      <Text kind="group" tone={isAccent ? 'accent' : 'muted'} role="heading" aria-level={2} style={styles.shrinks}>
+      <Text
+        kind="group"
+        tone={isAccent ? 'accent' : 'muted'}
+        role="heading"
+        aria-level={2}
+        style={styles.shrinks}
+      >
         {label}
       </Text>
       {rule}
@@ -66,7 +72,13 @@ function Failure({ item }: { item: OutboxItem }) {
 
 type Props = Omit<MessageRow, 'key'> & { isFirstUnread: boolean };
 
-export const MessageItem = memo(function MessageItem({ message, day, startsRun, unsent, isFirstUnread }: Props) {
+export const MessageItem = memo(function MessageItem({
+  message,
+  day,
+  startsRun,
+  unsent,
+  isFirstUnread,
+}: Props) {
   const { inset, accentGround, dangerGround } = usePalette();
   const { memberOf, nameOf } = usePeople();
   const isMine = useMe().userId === message.senderId;

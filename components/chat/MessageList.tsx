@@ -73,7 +73,9 @@ export function MessageList({ rows, ref }: { rows: MessageRow[]; ref: Ref<Messag
         data={rows}
         keyExtractor={keyOf}
         getItemType={typeOf}
-        renderItem={({ item: { key, ...row } }) => <MessageItem {...row} isFirstUnread={key === firstUnread} />}
+        renderItem={({ item: { key, ...row } }) => (
+          <MessageItem {...row} isFirstUnread={key === firstUnread} />
+        )}
         maintainVisibleContentPosition={FROM_THE_BOTTOM}
         ListHeaderComponent={<ListTop older={older} online={online} />}
         onStartReached={() => online && !isAtFoot && void older.load()}
@@ -92,5 +94,12 @@ const styles = StyleSheet.create({
   frame: { flex: 1, minHeight: 0 },
   content: { paddingBottom: 12 },
   top: { height: 64, alignItems: 'center', justifyContent: 'center' },
-  toLatest: { position: 'absolute', bottom: 12, left: 0, right: 0, alignItems: 'center', pointerEvents: 'box-none' },
+  toLatest: {
+    position: 'absolute',
+    bottom: 12,
+    left: 0,
+    right: 0,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
 });

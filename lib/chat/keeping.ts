@@ -63,7 +63,8 @@ async function load(eventId: string): Promise<void> {
   const chat = chatOf(eventId);
   if (!chat) return;
   const found = { ...chat, draft: draft ?? NO_DRAFT };
-  if (stored?.epoch === chat.epoch) for (const field of STORED_FIELDS) Object.assign(found, { [field]: stored[field] });
+  if (stored?.epoch === chat.epoch)
+    for (const field of STORED_FIELDS) Object.assign(found, { [field]: stored[field] });
   lastSaved.set(eventId, found);
   // Messages and keystrokes may have come while the device was being read.
   setChat(eventId, {

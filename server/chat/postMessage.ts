@@ -4,14 +4,33 @@ import type { Message, messageSchema } from '../../utils/chat/Message';
 import { keyedQueue } from '../../utils/keyedQueue';
 import { Refusal } from '../../utils/model/errors';
 import type { Membership } from '../../utils/model/people';
+import { HOUR } from '../../utils/time/days';
+import { dotted } from '../../utils/words';
 import { notAMember } from '../book/BookStore';
 import type { BookView } from '../book/EventBook';
 import type { Context } from '../context';
+import { queuePush, sendsPushes, type Push } from '../notifications/push';
 import { findAttachable } from './attachments';
 import { findMessage, lastSeqOf, lockChat } from './messages';
 
+const PUSH_LIFETIME = 6 * HOUR;
+
 /** A burst for one event waits here, not on its lock with every database connection in hand. */
 const oneAtATime = keyedQueue();
+
+/** Never with a book document's name, which is not for everyone in the chat. */
+const pushFor = (message: Message, book: BookView, sender: Membership): Push => ({
+  eventId: book.eventId,
+  userIds: book
+    .list('members')
+    .flatMap(({ userId, canChat }) => (canChat && userId && userId !== sender.userId ? [userId] : [])),
+  topic: 'chat',
+  title: dotted(sender.displayName, book.event.name),
+  body: message.text || `Sent ${message.attachment?.name ?? 'a document'}`,
+  path: `/events/${book.eventId}/chat`,
+  collapseKey: 'chat',
+  lifetimeMs: PUSH_LIFETIME,
+});
 
 /** Archives a message and announces it. A repeat gives the first one, even if its document has gone since. */
 export async function postMessage(
@@ -38,7 +57,9 @@ export async function postMessage(
         .insertInto('messages')
         .values({ ...key, seq, id: randomUUID(), text: text ?? '', attachmentFileId, sentAt: context.now() })
         .execute();
-      return (await findMessage(trx, key)) as Message;
+      const archived = (await findMessage(trx, key)) as Message;
+      if (sendsPushes(context)) await queuePush(context, trx, pushFor(archived, book, me));
+      return archived;
     }),
   );
   context.bus.publish('message', { eventId, seq: message.seq });

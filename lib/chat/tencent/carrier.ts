@@ -10,7 +10,9 @@ let session: TencentSession | undefined;
 
 const sessionFor = (eventId: string): TencentSession | undefined =>
   chatOf(eventId)?.usesTencent
-    ? (session ??= new TencentSession((isAvailable) => tencentStore.setState({ isUnavailable: !isAvailable })))
+    ? (session ??= new TencentSession((isAvailable) =>
+        tencentStore.setState({ isUnavailable: !isAvailable }),
+      ))
     : undefined;
 
 /** Called when someone opens the chat, not at every start: most plans let one device in at a time. */

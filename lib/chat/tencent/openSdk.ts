@@ -57,7 +57,12 @@ export async function openSdk(SDKAppID: number, listener: SdkListener): Promise<
     },
     async send(to, text, cloudCustomData) {
       await chat.sendMessage(
-        chat.createTextMessage({ to, conversationType: TYPES.CONV_GROUP, payload: { text }, cloudCustomData }),
+        chat.createTextMessage({
+          to,
+          conversationType: TYPES.CONV_GROUP,
+          payload: { text },
+          cloudCustomData,
+        }),
       );
     },
     async latest(groupId) {
