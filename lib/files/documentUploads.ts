@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 import { keyedQueue } from '../../utils/keyedQueue';
-import { isTemporary, messageOf } from '../../utils/model/errors';
+import { isRefusal, isTemporary, messageOf } from '../../utils/model/errors';
 import type { Audience } from '../../utils/model/records';
 import { newId } from '../device/newId';
 import { notify } from '../notices';
@@ -20,7 +20,8 @@ export interface DocumentUpload {
   controller: AbortController;
   /** From 0 to 1, and null while it waits for its turn. */
   progress: number | null;
-  failure: { message: string; isTemporary: boolean } | null;
+  /** A temporary one is retried when the connection returns. */
+  failure: { message: string; isTemporary: boolean; canRetry: boolean } | null;
 }
 
 export const uploadStore = create<{ uploads: DocumentUpload[] }>(() => ({ uploads: [] }));
@@ -59,7 +60,8 @@ async function send({
     dropUploads((upload) => upload.id === id);
   } catch (error) {
     if (signal.aborted) return;
-    update(id, { failure: { message: messageOf(error), isTemporary: isTemporary(error) } });
+    const canRetry = !isRefusal(error, 'file_type', 'invalid');
+    update(id, { failure: { message: messageOf(error), isTemporary: isTemporary(error), canRetry } });
     // The person may be in another section by now.
     notify({ text: `${file.name} was not uploaded. It waits in Documents.` });
   }

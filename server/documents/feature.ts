@@ -1,3 +1,4 @@
+import { nameOnDisk } from '../../utils/files/describeFile';
 import { id } from '../../utils/model/fields';
 import { documentSchema } from '../../utils/model/recordSchemas';
 import { admit, findVisible } from '../book/admit';
@@ -45,7 +46,8 @@ export const documentsFeature: Feature = (api, { books, files }) => {
   const linkTo = files.defineLink('document', async ({ eventId, userId, id: documentId }) => {
     const book = await books.read(eventId);
     const me = admit(book, userId, view);
-    return book && findVisible(book, me, 'documents', documentId);
+    const document = book && findVisible(book, me, 'documents', documentId);
+    return document && { fileId: document.fileId, name: nameOnDisk(document) };
   });
 
   api.member(

@@ -1,6 +1,7 @@
 import { isInAudience } from '../../utils/access/access';
 import { TEAM_ONLY } from '../../utils/access/audience';
 import { folderChain } from '../../utils/book/folderChain';
+import { contentsOf, levelsBelow, treeOf } from '../../utils/files/folders';
 import { Refusal } from '../../utils/model/errors';
 import { LIMITS } from '../../utils/model/limits';
 import type { Draft } from '../book/Draft';
@@ -17,24 +18,24 @@ function checkFolderExists(draft: Draft, folderId: string | null, field: string)
 
 export const folderRules: SectionRules<'folders'> = {
   defaults: () => ({ parentId: null }),
-  settle(folder, _before, { draft }) {
+  settle(folder, before, { draft }) {
     checkFolderExists(draft, folder.parentId, 'parentId');
     const above = chainIn(draft, folder.parentId);
     if (above.some(({ id }) => id === folder.id))
       throw new Refusal('invalid', 'A folder cannot move into itself', 'parentId');
-    if (above.length >= LIMITS.folderDepth) {
+    const isMoving = before && before.parentId !== folder.parentId;
+    const below = isMoving ? levelsBelow(treeOf(draft.list('folders')), folder.id) : [];
+    if (above.length + below.length >= LIMITS.folderDepth) {
       throw new Refusal('invalid', `Folders can be nested at most ${LIMITS.folderDepth} deep`, 'parentId');
     }
     return folder;
   },
   beforeDelete(folder, { draft, me }) {
-    const doomed = new Set(
-      draft
-        .list('folders')
-        .filter(({ id }) => chainIn(draft, id).includes(folder))
-        .map(({ id }) => id),
+    const { folders, documents } = contentsOf(
+      treeOf(draft.list('folders')),
+      draft.list('documents'),
+      folder.id,
     );
-    const documents = draft.list('documents').filter(({ folderId }) => folderId && doomed.has(folderId));
     if (!documents.every((document) => isInAudience(me, document))) {
       throw new Refusal(
         'not_allowed',
@@ -42,7 +43,7 @@ export const folderRules: SectionRules<'folders'> = {
       );
     }
     for (const { id } of documents) draft.remove('documents', id);
-    for (const id of doomed) draft.remove('folders', id);
+    for (const { id } of folders) draft.remove('folders', id);
   },
 };
 

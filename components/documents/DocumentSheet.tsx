@@ -1,0 +1,11 @@
+import { useRecord } from '../../hooks/useBook';
+import { fileOf } from '../../utils/files/FileRef';
+import { GoneSheet } from '../ui/details';
+import { FileViewer } from './FileViewer';
+import { SaveButton } from './SaveButton';
+
+export function DocumentSheet({ id }: { id?: string }) {
+  const document = useRecord('documents', id);
+  if (!document) return <GoneSheet title="Document" />;
+  return <FileViewer file={fileOf(document)} tools={<SaveButton document={document} />} />;
+}

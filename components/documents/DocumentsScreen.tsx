@@ -1,0 +1,97 @@
+import { mdiFolderOutline, mdiFolderPlusOutline, mdiMagnify, mdiTrayArrowUp } from '@mdi/js';
+import { useState, type ReactNode } from 'react';
+import { useAction } from '../../hooks/useAction';
+import { useBook, useCanEdit, useRecord } from '../../hooks/useBook';
+import { useContents, useEntries, type Entry } from '../../hooks/useDocuments';
+import { useOnline } from '../../hooks/useSession';
+import { pickForUploadForm } from '../../hooks/useUploads';
+import { pathOf, TOP_LEVEL } from '../../utils/files/folders';
+import type { Folder } from '../../utils/model/records';
+import { dotted } from '../../utils/words';
+import { useGo } from '../shell/useGo';
+import { Button } from '../ui/Button';
+import { EmptyState } from '../ui/EmptyState';
+import { GroupedList } from '../ui/GroupedList';
+import { Page } from '../ui/Page';
+import { SearchField } from '../ui/SearchField';
+import { EntryRow } from './rows';
+import { UploadList } from './UploadList';
+import { useSaveAllAction } from './useSaveAllAction';
+
+const renderRow = (entry: Entry) => <EntryRow entry={entry} />;
+
+function FolderPage({ folder }: { folder: Folder | undefined }) {
+  const go = useGo();
+  const canEdit = useCanEdit('documents');
+  const online = useOnline();
+  const [query, setQuery] = useState('');
+  const folderId = folder?.id ?? null;
+  const entries = useEntries(folderId, query);
+  const { folders, documents } = useContents(folderId);
+  const saveAll = useSaveAllAction(documents);
+  const place = useBook((book) => folder && `In ${pathOf(book.folders, folder.parentId)}`);
+  const isEmpty = folders.length + documents.length === 0 && query === '';
+
+  const picking = useAction(
+    async () => (await pickForUploadForm()) && go.sheet('documents', 'upload', folder?.id),
+  );
+  const upload = { label: 'Upload', icon: mdiTrayArrowUp, onPress: picking.run, disabled: !online };
+  const newFolder = {
+    label: 'New folder',
+    icon: mdiFolderPlusOutline,
+    onPress: () => go.sheet('documents', 'new-folder', folder?.id),
+    disabled: !online,
+  };
+
+  function content(): ReactNode {
+    if (entries.length > 0) return <GroupedList entries={entries} renderRow={renderRow} />;
+    if (!isEmpty)
+      return <EmptyState icon={mdiMagnify} title="Nothing found" text="No file or folder has that name." />;
+    return (
+      <EmptyState
+        icon={mdiFolderOutline}
+        title={folder ? 'This folder is empty' : 'No documents yet'}
+        text={
+          canEdit
+            ? 'Upload seating plans, menus and flow plans: PDFs, images or office files of up to 25 MB.'
+            : 'They appear here as soon as they are shared with you.'
+        }
+      >
+        {canEdit && <Button kind="tinted" {...upload} label="Choose files" />}
+      </EmptyState>
+    );
+  }
+
+  return (
+    <Page
+      title={folder?.name ?? TOP_LEVEL}
+      subtitle={dotted(place, saveAll.summary)}
+      onBack={folder && (() => go.section('documents', folder.parentId ?? undefined))}
+      primary={canEdit && upload}
+      actions={[saveAll.action, canEdit && newFolder]}
+    >
+      {!isEmpty && <SearchField label="Search all documents" value={query} onChange={setQuery} />}
+      <UploadList />
+      {content()}
+      {saveAll.dialog}
+    </Page>
+  );
+}
+
+/** `view` is the open folder. */
+export function DocumentsScreen({ view }: { view?: string }) {
+  const folder = useRecord('folders', view);
+  const go = useGo();
+  if (folder || !view) return <FolderPage folder={folder} />;
+  return (
+    <Page title={TOP_LEVEL}>
+      <EmptyState
+        icon={mdiFolderOutline}
+        title="This folder is not in your book"
+        text="It was deleted, or nothing in it is shared with you."
+      >
+        <Button kind="primary" label="All documents" onPress={() => go.section('documents')} />
+      </EmptyState>
+    </Page>
+  );
+}

@@ -1,0 +1,61 @@
+import { mdiAlertCircleOutline, mdiClose, mdiPlus } from '@mdi/js';
+import { useAction } from '../../hooks/useAction';
+import { useUploadForm } from '../../hooks/useUploads';
+import { formatSize } from '../../utils/files/describeFile';
+import { count } from '../../utils/words';
+import { audienceField, AudienceField } from '../people/AudienceField';
+import { Button, IconButton } from '../ui/Button';
+import { FormSheet } from '../ui/FormSheet';
+import { Column, RowCard } from '../ui/layout';
+import { Row } from '../ui/Row';
+import { FileIcon, Tile } from './FileIcon';
+import { FolderField } from './FolderField';
+
+export function UploadSheet({ id }: { id?: string }) {
+  const form = useUploadForm(id ?? null);
+  const { draft, picked, acceptedCount } = form;
+  const picking = useAction(form.pickMore);
+  return (
+    <FormSheet
+      title="Upload"
+      editor={form}
+      saveLabel={acceptedCount > 0 ? `Upload ${count(acceptedCount, 'file')}` : 'Upload'}
+    >
+      <Column gap={10}>
+        {picked.length > 0 && (
+          <RowCard>
+            {picked.map(({ file, refusal }, index) => (
+              <Row
+                key={index}
+                title={file.name}
+                tone={refusal ? 'danger' : undefined}
+                detail={refusal ?? formatSize(file.sizeBytes)}
+                leading={
+                  refusal ? (
+                    <Tile icon={mdiAlertCircleOutline} mood="danger" />
+                  ) : (
+                    <FileIcon mimeType={file.mimeType} />
+                  )
+                }
+                after={
+                  <IconButton
+                    label={`Leave out ${file.name}`}
+                    icon={mdiClose}
+                    onPress={() => form.leaveOut(file)}
+                  />
+                }
+              />
+            ))}
+          </RowCard>
+        )}
+        <Button
+          icon={mdiPlus}
+          label={picked.length > 0 ? 'Add more files' : 'Choose files'}
+          onPress={picking.run}
+        />
+      </Column>
+      <AudienceField section="documents" {...audienceField(draft)} />
+      <FolderField {...draft.field('folderId')} />
+    </FormSheet>
+  );
+}

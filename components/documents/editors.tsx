@@ -1,0 +1,92 @@
+import { useRecord, useZone } from '../../hooks/useBook';
+import { useContents } from '../../hooks/useDocuments';
+import { usePeople } from '../../hooks/useMembers';
+import { useNow } from '../../hooks/useNow';
+import { useRecordEditor } from '../../hooks/useRecordEditor';
+import { TEAM_ONLY } from '../../utils/access/audience';
+import { describeContents } from '../../utils/files/folders';
+import { documentSchema, folderSchema } from '../../utils/model/recordSchemas';
+import type { BookDocument } from '../../utils/model/records';
+import { formatWhen } from '../../utils/time/format';
+import { audienceField, AudienceField } from '../people/AudienceField';
+import { GoneSheet } from '../ui/details';
+import { FormSheet } from '../ui/FormSheet';
+import { Text } from '../ui/Text';
+import { TextField } from '../ui/TextField';
+import { FolderField } from './FolderField';
+
+function FolderForm({ id, parentId }: { id?: string; parentId: string | null }) {
+  const editor = useRecordEditor({
+    kind: 'folders',
+    id,
+    schema: folderSchema,
+    toValues: (folder) => ({ name: folder?.name ?? '', parentId: folder ? folder.parentId : parentId }),
+    toFields: (values) => values,
+  });
+  const { field } = editor.draft;
+  const inside = describeContents(useContents(id ?? null));
+  return (
+    <FormSheet
+      title={id ? 'Edit folder' : 'New folder'}
+      editor={editor}
+      deletion={{
+        title: 'Delete this folder?',
+        text: inside
+          ? `This also deletes the ${inside} in it, for everyone. It cannot be undone.`
+          : 'It is empty.',
+      }}
+    >
+      <TextField label="Name" autoFocus={!id} {...field('name')} />
+      <FolderField moving={id} {...field('parentId')} />
+    </FormSheet>
+  );
+}
+
+export const FolderEditor = ({ id }: { id?: string }) => <FolderForm id={id} parentId={null} />;
+
+export const NewFolderSheet = ({ id }: { id?: string }) => <FolderForm parentId={id ?? null} />;
+
+function Provenance({ document }: { document: BookDocument }) {
+  const when = formatWhen(document.uploadedAt, useZone(), useNow());
+  return (
+    <Text kind="small" tone="muted">
+      Uploaded by {usePeople().nameOf(document.uploadedBy)} · {when}
+    </Text>
+  );
+}
+
+export function DocumentEditor({ id }: { id?: string }) {
+  const document = useRecord('documents', id);
+  const editor = useRecordEditor({
+    kind: 'documents',
+    id,
+    schema: documentSchema,
+    toValues(record) {
+      const { name, folderId, visibleRoles, visibleMemberIds } = record ?? {
+        name: '',
+        folderId: null,
+        ...TEAM_ONLY,
+      };
+      return { name, folderId, visibleRoles, visibleMemberIds };
+    },
+    toFields: (values) => values,
+  });
+  const { field } = editor.draft;
+  // A document begins as an upload, never as an empty form.
+  if (!id) return <GoneSheet title="Edit file" />;
+  return (
+    <FormSheet
+      title="Edit file"
+      editor={editor}
+      deletion={{
+        title: 'Delete this file?',
+        text: "It leaves everyone's book, and the devices where it is saved. It cannot be undone.",
+      }}
+    >
+      <TextField label="Name" {...field('name')} />
+      <FolderField {...field('folderId')} />
+      <AudienceField section="documents" {...audienceField(editor.draft)} />
+      {document && <Provenance document={document} />}
+    </FormSheet>
+  );
+}

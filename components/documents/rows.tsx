@@ -1,0 +1,100 @@
+import {
+  mdiCheckCircle,
+  mdiCloudOffOutline,
+  mdiFolderOutline,
+  mdiPencilOutline,
+  mdiProgressDownload,
+} from '@mdi/js';
+import { memo } from 'react';
+import { useCanEdit, useZone } from '../../hooks/useBook';
+import type { Entry } from '../../hooks/useDocuments';
+import { useArrived } from '../../hooks/useOpenFile';
+import { useSavedFiles } from '../../hooks/useSavedFiles';
+import { formatSize, typeLabel } from '../../utils/files/describeFile';
+import type { BookDocument, Folder } from '../../utils/model/records';
+import { formatDay } from '../../utils/time/format';
+import { dayIn } from '../../utils/time/zone';
+import { count, dotted } from '../../utils/words';
+import { AudienceTag } from '../people/AudienceField';
+import { useGo } from '../shell/useGo';
+import { IconButton } from '../ui/Button';
+import { Row } from '../ui/Row';
+import { Tag } from '../ui/Tag';
+import { FileIcon, Tile } from './FileIcon';
+import { percent } from './Progress';
+import { SaveButton } from './SaveButton';
+
+function SavingTag({ fileId }: { fileId: string }) {
+  const arrived = useArrived(fileId);
+  return (
+    <Tag
+      icon={mdiProgressDownload}
+      label={arrived === undefined ? 'Waiting' : `Saving ${percent(arrived)}%`}
+    />
+  );
+}
+
+/** What of these documents is on this device. */
+function DeviceTag({ documents }: { documents: BookDocument[] }) {
+  const { saved, saving, interrupted, isAllSaved } = useSavedFiles(documents);
+  if (isAllSaved) return <Tag mood="accent" icon={mdiCheckCircle} label="On this device" />;
+  if (saved > 0) return <Tag label={`${saved} of ${documents.length} on this device`} />;
+  if (interrupted > 0) return <Tag mood="warning" icon={mdiCloudOffOutline} label="Not saved yet" />;
+  const [only, another] = documents;
+  return saving > 0 && only && !another ? <SavingTag fileId={only.fileId} /> : null;
+}
+
+function EditButton({ sheet, record }: { sheet: string; record: Folder | BookDocument }) {
+  const go = useGo();
+  if (!useCanEdit('documents')) return null;
+  return (
+    <IconButton
+      label={`Edit ${record.name}`}
+      icon={mdiPencilOutline}
+      onPress={() => go.sheet('documents', sheet, record.id)}
+    />
+  );
+}
+
+export const EntryRow = memo(function EntryRow({ entry }: { entry: Entry }) {
+  const go = useGo();
+  const zone = useZone();
+  const place = entry.place && `In ${entry.place}`;
+
+  if ('folder' in entry) {
+    const { folder, files } = entry;
+    return (
+      <Row
+        title={folder.name}
+        detail={dotted(files.length > 0 ? count(files.length, 'file') : 'No files', place)}
+        leading={<Tile icon={mdiFolderOutline} mood="accent" />}
+        tags={<DeviceTag documents={files} />}
+        onPress={() => go.section('documents', folder.id)}
+        after={<EditButton sheet="folder" record={folder} />}
+      />
+    );
+  }
+
+  const { document } = entry;
+  const uploaded = formatDay(dayIn(document.uploadedAt, zone), 'd MMM yyyy');
+  return (
+    <Row
+      title={document.name}
+      detail={dotted(typeLabel(document.mimeType), formatSize(document.sizeBytes), uploaded, place)}
+      leading={<FileIcon mimeType={document.mimeType} />}
+      tags={
+        <>
+          <DeviceTag documents={[document]} />
+          <AudienceTag audience={document} always />
+        </>
+      }
+      onPress={() => go.sheet('documents', 'view', document.id)}
+      after={
+        <>
+          <SaveButton key={document.id} document={document} />
+          <EditButton sheet="edit" record={document} />
+        </>
+      }
+    />
+  );
+});
