@@ -1,5 +1,122 @@
+import { useState } from 'react';
+import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useChanges } from '../../hooks/useChanges';
+import { useLayout } from '../../hooks/useLayout';
 import type { PaneKey } from '../../utils/access/panes';
+import { headlineOf } from '../../utils/showDay/describeChanges';
+import { Button } from '../ui/Button';
+import { Dialog } from '../ui/Dialog';
+import { Column, Divider, Line } from '../ui/layout';
+import { Text } from '../ui/Text';
+import { RADIUS, usePalette } from '../ui/theme';
+import { ChangeLine } from './ChangeLine';
 
-export function ChangesStrip(_props: { section: PaneKey | undefined }) {
-  return null;
+type Summary = ReturnType<typeof useChanges>;
+
+function AllChanges({ changes, setting, gotIt, onClose }: Summary & { onClose(): void }) {
+  return (
+    <Dialog
+      title={headlineOf(changes)}
+      onClose={onClose}
+      bare
+      buttons={
+        <>
+          <Button label="Close" onPress={onClose} />
+          <Button kind="primary" label="Got it" onPress={() => gotIt.run().then(onClose)} />
+        </>
+      }
+    >
+      <FlatList
+        tabIndex={0}
+        data={changes}
+        initialNumToRender={20}
+        ItemSeparatorComponent={Divider}
+        renderItem={({ item }) => (
+          <View style={styles.listed}>
+            <ChangeLine change={item} setting={setting} titleLines={3} />
+            {item.isMine && (
+              <Text kind="small" tone="muted">
+                On your schedule
+              </Text>
+            )}
+          </View>
+        )}
+      />
+    </Dialog>
+  );
 }
+
+/** How many changes there is room to spell out, so that the section below stays usable. */
+function useRoom(section: PaneKey | undefined): number {
+  const { height, fontScale } = useWindowDimensions();
+  const isNarrow = useLayout() === 'stack';
+  const isAboutTimes = section === undefined || section === 'timeline' || section === 'schedule';
+  if (height / fontScale < 600) return 0;
+  if (!isAboutTimes) return isNarrow ? 0 : 1;
+  return isNarrow ? 2 : 3;
+}
+
+function Strip({ section, ...summary }: Summary & { section: PaneKey | undefined }) {
+  const { changes, setting, gotIt } = summary;
+  const { warningGround } = usePalette();
+  const isNarrow = useLayout() === 'stack';
+  const [isOpen, setOpen] = useState(false);
+  const shown = changes.slice(0, useRoom(section));
+  const more = changes.length - shown.length;
+  const isStacked = isNarrow && shown.length > 0;
+  const share = isStacked && styles.share;
+
+  return (
+    <View
+      role="region"
+      aria-label="Timeline changes"
+      style={[styles.strip, !isStacked && styles.sideBySide, { backgroundColor: warningGround }]}
+    >
+      <Column gap={2} role="status" aria-live="polite" style={!isStacked && styles.words}>
+        <Text kind="strong" tone="warning" numberOfLines={2}>
+          {headlineOf(changes)}
+        </Text>
+        {shown.map((change) => (
+          <ChangeLine key={change.id} change={change} setting={setting} tone="warning" titleLines={1} />
+        ))}
+      </Column>
+      <Line>
+        {more > 0 && (
+          <Button
+            kind="quiet"
+            tone="warning"
+            label={shown.length > 0 ? `See ${more.toLocaleString('en')} more` : 'See changes'}
+            onPress={() => setOpen(true)}
+            style={[styles.clear, share]}
+          />
+        )}
+        {shown.length > 0 && (
+          <Button
+            kind="primary"
+            big={!isNarrow}
+            label="Got it"
+            onPress={gotIt.run}
+            style={[styles.gotIt, share]}
+          />
+        )}
+      </Line>
+      {isOpen && <AllChanges {...summary} onClose={() => setOpen(false)} />}
+    </View>
+  );
+}
+
+/** What changed for this person since their last "Got it", under the title of every section. */
+export function ChangesStrip({ section }: { section: PaneKey | undefined }) {
+  const summary = useChanges();
+  return summary.changes.length > 0 ? <Strip {...summary} section={section} /> : null;
+}
+
+const styles = StyleSheet.create({
+  strip: { borderRadius: RADIUS.control, paddingHorizontal: 14, paddingVertical: 10, gap: 8 },
+  sideBySide: { flexDirection: 'row', alignItems: 'center' },
+  words: { flex: 1, minWidth: 0 },
+  clear: { backgroundColor: 'transparent', paddingHorizontal: 10 },
+  gotIt: { minWidth: 120 },
+  share: { flex: 1 },
+  listed: { paddingHorizontal: 20, paddingVertical: 10 },
+});

@@ -1,5 +1,9 @@
+import { mdiArrowRight } from '@mdi/js';
+import { useWasLabel } from '../../hooks/useChanges';
 import type { Moment } from '../../utils/model/records';
+import { Tag } from '../ui/Tag';
 
-export function WasTag(_props: { moment: Moment }) {
-  return null;
+export function WasTag({ moment }: { moment: Moment }) {
+  const label = useWasLabel(moment);
+  return label ? <Tag mood="warning" icon={mdiArrowRight} label={label} /> : null;
 }

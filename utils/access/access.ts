@@ -28,6 +28,10 @@ export const isInAudience = (viewer: Pick<Viewer, 'id' | 'role'>, audience: Audi
   audience.visibleRoles.includes(viewer.role) ||
   audience.visibleMemberIds.includes(viewer.id);
 
+/** Whoever can make the show run late must see every moment, or the hidden ones would stay behind. */
+export const seesMoment = (viewer: Viewer, audience: Audience): boolean =>
+  viewer.perms.timeline === 'edit' || (viewer.perms.timeline === 'view' && isInAudience(viewer, audience));
+
 const isAssigned = (viewer: Viewer, task: Task): boolean =>
   viewer.userId !== null && task.assigneeIds.includes(viewer.userId);
 
@@ -65,8 +69,7 @@ export function accessFor(viewer: Viewer, shelf: Shelf): Access {
       filledFolders ??= foldersHoldingVisibleDocuments(viewer, shelf);
       return only(filledFolders.has(folder.id), 'view');
     },
-    // Whoever can make the show run late must see every moment, or the hidden ones would stay behind.
-    moments: (moment) => only(perms.timeline === 'edit' || isInAudience(viewer, moment), perms.timeline),
+    moments: (moment) => only(seesMoment(viewer, moment), perms.timeline),
     tasks: (task) => {
       const wroteIt = perms.tasks === 'edit' && task.createdBy === viewer.userId;
       return only(!viewer.ownTasksOnly || wroteIt || isAssigned(viewer, task), perms.tasks);
