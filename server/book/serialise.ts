@@ -1,15 +1,16 @@
-import {
-  accessFor,
-  eventAsSeenBy,
-  memberAsSeenBy,
-  memberDetailFor,
-  type FullRecords,
-} from '../../utils/access/access';
+import { LRUCache } from 'lru-cache';
+import { accessFor, eventAsSeenBy, memberAsSeenBy, memberDetailFor, type Access, type FullRecords } from '../../utils/access/access';
 import { formatCursor, parseCursor, viewOf } from '../../utils/book/cursor';
 import { KINDS, type Kind } from '../../utils/model/book';
 import type { Membership } from '../../utils/model/people';
 import type { ReminderChoice } from '../../utils/model/records';
+import { Piece, type Part } from '../http/RawJson';
 import type { Entry, EventBook } from './EventBook';
+
+const RECORDS_PER_PIECE = 64;
+
+/** Runs of records, shared by everyone who sees the same ones. An edit outdates only the run that holds it. */
+const pieces = new LRUCache<string, Piece>({ maxSize: 24 * 1024 * 1024, sizeCalculation: ({ bytes }) => bytes.length });
 
 const memberViews = new WeakMap<Membership, Partial<Record<string, string>>>();
 
@@ -24,28 +25,45 @@ function jsonFor(me: Membership, entry: Entry): string {
 export const cursorFor = (book: EventBook, me: Membership): string =>
   formatCursor({ epoch: book.epoch, revision: book.revision, view: viewOf(me) });
 
-/** The JSON array of the records of one kind that this member may see. */
-export function serialiseList(
-  book: EventBook,
-  me: Membership,
-  kind: Kind,
-  access = accessFor(me, book),
-): string {
-  const visible: string[] = [];
-  for (const entry of book.entriesOf(kind)) {
-    if (entry.record && access(kind, entry.record) !== 'none') visible.push(jsonFor(me, entry));
+/** The JSON array of the records of one kind that this member may see. Access is judged anew on every record. */
+export function serialiseList(book: EventBook, me: Membership, kind: Kind, access: Access = accessFor(me, book)): Part[] {
+  const parts: Part[] = ['['];
+  let [position, revision, seen] = [0, 0, ''];
+  let visible: Entry[] = [];
+
+  function endRun(): void {
+    const serialise = () => visible.map((entry) => jsonFor(me, entry)).join(',');
+    if (visible.length > 0) {
+      // The key says which records these are, at which version, and how much of each is seen.
+      const key = `${book.instance} ${kind} ${position} ${revision} ${seen}`;
+      const isPersonal = kind === 'members' && me.role !== 'owner' && seen.includes('w');
+      let piece = pieces.get(key);
+      if (!piece) piece = new Piece(serialise());
+      if (!isPersonal) pieces.set(key, piece);
+      if (parts.length > 1) parts.push(',');
+      parts.push(piece);
+    }
+    [revision, seen, visible] = [0, '', []];
   }
-  return `[${visible.join(',')}]`;
+
+  for (const entry of book.entriesOf(kind)) {
+    const isVisible = entry.record !== null && access(kind, entry.record) !== 'none';
+    if (isVisible) visible.push(entry);
+    seen += !isVisible ? '-' : kind === 'members' ? memberDetailFor(me, entry.record as Membership)[0] : '+';
+    revision = Math.max(revision, entry.revision);
+    if (++position % RECORDS_PER_PIECE === 0) endRun();
+  }
+  endRun();
+  return [...parts, ']'];
 }
 
-function wholeBook(book: EventBook, me: Membership): string {
+function wholeBook(book: EventBook, me: Membership): Part[] {
   const access = accessFor(me, book);
-  const lists = KINDS.map((kind) => `,"${kind}":${serialiseList(book, me, kind, access)}`).join('');
-  const event = JSON.stringify(eventAsSeenBy(me, book.event));
-  return `,"event":${event},"me":${JSON.stringify(me)}${lists},"removed":{}`;
+  const head = `,"event":${JSON.stringify(eventAsSeenBy(me, book.event))},"me":${JSON.stringify(me)},"removed":{}`;
+  return [head, ...KINDS.flatMap((kind) => [`,"${kind}":`, ...serialiseList(book, me, kind, access)])];
 }
 
-function changes(book: EventBook, me: Membership, revision: number): string {
+function changes(book: EventBook, me: Membership, revision: number): Part[] {
   const access = accessFor(me, book);
   const arrived = new Map<Kind, string[]>();
   let removed: Partial<Record<Kind, string[]>> | undefined;
@@ -63,14 +81,14 @@ function changes(book: EventBook, me: Membership, revision: number): string {
     }
   }
   for (const [kind, records] of arrived) fields += `,"${kind}":[${records.join(',')}]`;
-  return fields || removed ? `${fields},"removed":${JSON.stringify(removed ?? {})}` : '';
+  return fields || removed ? [`${fields},"removed":${JSON.stringify(removed ?? {})}`] : [];
 }
 
 export interface SerialisedUpdate {
   cursor: string;
   isEmpty: boolean;
   /** The members of a `BookUpdate` in JSON, without the braces, so that a socket frame can add its own. */
-  fields: string;
+  fields: Part[];
 }
 
 /** What this member needs to get from `since` to now: the changes or, when in doubt, everything. */
@@ -79,9 +97,6 @@ export function serialiseUpdate(book: EventBook, me: Membership, since: string |
   const follows = from?.epoch === book.epoch && from.view === viewOf(me) && from.revision <= book.revision;
   const content = follows ? changes(book, me, from.revision) : wholeBook(book, me);
   const cursor = cursorFor(book, me);
-  return {
-    cursor,
-    isEmpty: content === '',
-    fields: `"cursor":"${cursor}","reset":${!follows}${content || ',"removed":{}'}`,
-  };
+  const isEmpty = content.length === 0;
+  return { cursor, isEmpty, fields: [`"cursor":"${cursor}","reset":${!follows}`, ...(isEmpty ? [',"removed":{}'] : content)] };
 }
