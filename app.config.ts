@@ -102,7 +102,6 @@ const config: ExpoConfig = {
       'expo-build-properties',
       { android: { usesCleartextTraffic: SERVER_URL?.startsWith('http://') ?? false } },
     ],
-    'react-native-map-link',
     '@react-native-community/datetimepicker',
   ],
 };

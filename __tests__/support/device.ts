@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { Agent } from 'node:http';
 import WebSocket from 'ws';
 import { keyedQueue } from '../../utils/keyedQueue';
 import { PASSWORD } from './client';
@@ -60,6 +61,8 @@ export async function startApp(url, disk = newDisk(), before = (_load) => {}) {
   ];
   const lib = Object.assign({}, ...names.map(load));
   const axios = require('axios');
+  // Each run has its own axios, and they must not share sockets.
+  axios.defaults.httpAgent = new Agent({ keepAlive: true });
   const network = { isUp: true };
   const ifUp = (config) =>
     !isRunning ? never() : network.isUp ? config : Promise.reject(new Error('Network Error'));

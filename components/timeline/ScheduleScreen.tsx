@@ -9,15 +9,17 @@ import { EmptyState } from '../ui/EmptyState';
 import { Page } from '../ui/Page';
 import { EventClock } from './EventClock';
 import { LiveTimeline } from './LiveTimeline';
+import { useKeepAwakeAction } from './useKeepAwakeAction';
 
 export function ScheduleScreen() {
   const { userId } = useMe();
   const { moments } = useTimeline();
   const tasks = useRecords('tasks');
   const go = useGo();
+  const keepAwake = useKeepAwakeAction();
   const mine = useMemo(() => scheduleOf(userId, moments, tasks), [userId, moments, tasks]);
   return (
-    <Page title="My schedule" subtitle={<EventClock />}>
+    <Page title="My schedule" subtitle={<EventClock />} rare={[keepAwake]}>
       {mine.moments.length + mine.tasks.length > 0 ? (
         <LiveTimeline {...mine} />
       ) : (

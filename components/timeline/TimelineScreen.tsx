@@ -11,6 +11,7 @@ import { Page } from '../ui/Page';
 import { EventClock } from './EventClock';
 import { useExportMenu } from './import/useExportMenu';
 import { LiveTimeline } from './LiveTimeline';
+import { useKeepAwakeAction } from './useKeepAwakeAction';
 
 function TrackFilter({
   tracks,
@@ -48,6 +49,7 @@ export function TimelineScreen() {
   const canEdit = useCanEdit('timeline');
   const go = useGo();
   const exporting = useExportMenu();
+  const keepAwake = useKeepAwakeAction();
   const [chosenTrack, setTrack] = useState<string | null>(null);
   const track = chosenTrack !== null && tracks.includes(chosenTrack) ? chosenTrack : null;
   // A moment on no track, such as lunch, concerns them all.
@@ -70,7 +72,8 @@ export function TimelineScreen() {
       title="Timeline"
       subtitle={<EventClock />}
       primary={canEdit && add}
-      actions={[canEdit && hasMoments && runLate, canEdit && importFile, hasMoments && exporting.action]}
+      actions={[canEdit && hasMoments && runLate, canEdit && importFile]}
+      rare={hasMoments ? [keepAwake, exporting.action] : []}
     >
       {hasMoments ? (
         <LiveTimeline

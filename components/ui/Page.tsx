@@ -10,6 +10,8 @@ import { Text } from './Text';
 /** What the shell adds to every page inside it: the way back on a phone, and the strips under the title. */
 export const PageChrome = createContext<{ onBack?(): void; strips?: ReactNode }>({});
 
+const ROOM_FOR_BUTTONS = { stack: 0, rail: 1, sidebar: 2 };
+
 interface Props {
   title: string;
   subtitle?: ReactNode;
@@ -17,20 +19,23 @@ interface Props {
   primary?: Action | false;
   /** Buttons where there is room, a menu where there is not. */
   actions?: (Action | false)[];
+  /** Always in the menu. */
+  rare?: (Action | false)[];
   /** Replaces the shell's way back, as inside a folder. */
   onBack?(): void;
   children: ReactNode;
 }
 
 /** A section's frame. Its content fills the rest of the pane and does its own scrolling. */
-export function Page({ title, subtitle, primary, actions = [], onBack, children }: Props) {
+export function Page({ title, subtitle, primary, actions = [], rare = [], onBack, children }: Props) {
   const layout = useLayout();
   const chrome = useContext(PageChrome);
   const [menuOpen, setMenuOpen] = useState(false);
   const isNarrow = layout === 'stack';
   const back = onBack ?? chrome.onBack;
-  const others = actions.filter((action) => action !== false);
-  const inMenu = isNarrow || (layout === 'rail' && others.length > 2);
+  const offered = actions.filter((action) => action !== false);
+  const buttons = offered.slice(0, ROOM_FOR_BUTTONS[layout]);
+  const inMenu = [...offered.slice(buttons.length), ...rare.filter((action) => action !== false)];
 
   return (
     <Column fill gap={12} role="main" style={isNarrow ? styles.narrow : styles.wide}>
@@ -46,8 +51,10 @@ export function Page({ title, subtitle, primary, actions = [], onBack, children 
             </Text>
           ) : null}
         </View>
-        {!inMenu && others.map((action) => <Button key={action.label} {...action} />)}
-        {inMenu && others.length > 0 && (
+        {buttons.map((action) => (
+          <Button key={action.label} {...action} />
+        ))}
+        {inMenu.length > 0 && (
           <IconButton label="More" icon={mdiDotsVertical} onPress={() => setMenuOpen(true)} />
         )}
         {primary &&
@@ -55,7 +62,7 @@ export function Page({ title, subtitle, primary, actions = [], onBack, children 
       </Line>
       {chrome.strips}
       {children}
-      {menuOpen && <ActionMenu title={title} actions={others} onClose={() => setMenuOpen(false)} />}
+      {menuOpen && <ActionMenu title={title} actions={inMenu} onClose={() => setMenuOpen(false)} />}
     </Column>
   );
 }

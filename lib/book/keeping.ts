@@ -1,3 +1,4 @@
+import { hasReached } from '../../utils/book/cursor';
 import type { Book } from '../../utils/model/book';
 import type { EventSummary } from '../../utils/model/records';
 import { MINUTE } from '../../utils/time/days';
@@ -59,14 +60,16 @@ export function keepBook(book: Book): void {
 export function markSynced(eventId: string): void {
   const now = Date.now();
   const last = bookStore.getState().syncedAt[eventId] ?? 0;
+  const cursor = bookOf(eventId)?.cursor;
   // It is shown to the minute.
-  if (!bookOf(eventId) || Math.floor(last / MINUTE) === Math.floor(now / MINUTE)) return;
+  if (!cursor || Math.floor(last / MINUTE) === Math.floor(now / MINUTE)) return;
   bookStore.setState(({ syncedAt }) => ({ syncedAt: { ...syncedAt, [eventId]: now } }));
   const key = eventKey(eventId, 'syncedAt');
-  // Behind any save that is under way, so that the device never claims more than it holds.
+  // Behind a save, which also retries one that failed, so that the device never claims more than it holds.
+  void storeBook(eventId);
   withBooks(async () => {
-    const book = bookOf(eventId);
-    if (book && lastSaved.has(eventId)) await storage.write([[key, String(now)]]);
+    if (bookOf(eventId) && hasReached(lastSaved.get(eventId)?.cursor, cursor))
+      await storage.write([[key, String(now)]]);
   }).catch(reportFullDisk);
 }
 

@@ -28,6 +28,9 @@ export interface BookView {
 
 /** One event's records in memory, exactly as the database held them at `revision`. */
 export class EventBook implements BookView {
+  private static instances = 0;
+  /** Tells this copy from another of the same event, which may hold its records in another order. */
+  readonly instance = EventBook.instances++;
   revision = 0;
   bytes = 1;
   private readonly entries = Object.fromEntries(['event', ...KINDS].map((kind) => [kind, new Map()])) as {

@@ -10,6 +10,6 @@ export const bookFeature: Feature = (api) => {
       needs: 'member',
       query: ['since'],
     },
-    ({ book, me, query }) => new RawJson(`{${serialiseUpdate(book, me, query('since')).fields}}`),
+    ({ book, me, query }) => new RawJson('{', ...serialiseUpdate(book, me, query('since')).fields, '}'),
   );
 };

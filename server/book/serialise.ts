@@ -1,5 +1,12 @@
 import { LRUCache } from 'lru-cache';
-import { accessFor, eventAsSeenBy, memberAsSeenBy, memberDetailFor, type Access, type FullRecords } from '../../utils/access/access';
+import {
+  accessFor,
+  eventAsSeenBy,
+  memberAsSeenBy,
+  memberDetailFor,
+  type Access,
+  type FullRecords,
+} from '../../utils/access/access';
 import { formatCursor, parseCursor, viewOf } from '../../utils/book/cursor';
 import { KINDS, type Kind } from '../../utils/model/book';
 import type { Membership } from '../../utils/model/people';
@@ -10,7 +17,10 @@ import type { Entry, EventBook } from './EventBook';
 const RECORDS_PER_PIECE = 64;
 
 /** Runs of records, shared by everyone who sees the same ones. An edit outdates only the run that holds it. */
-const pieces = new LRUCache<string, Piece>({ maxSize: 24 * 1024 * 1024, sizeCalculation: ({ bytes }) => bytes.length });
+const pieces = new LRUCache<string, Piece>({
+  maxSize: 24 * 1024 * 1024,
+  sizeCalculation: ({ bytes }) => bytes.length,
+});
 
 const memberViews = new WeakMap<Membership, Partial<Record<string, string>>>();
 
@@ -26,20 +36,23 @@ export const cursorFor = (book: EventBook, me: Membership): string =>
   formatCursor({ epoch: book.epoch, revision: book.revision, view: viewOf(me) });
 
 /** The JSON array of the records of one kind that this member may see. Access is judged anew on every record. */
-export function serialiseList(book: EventBook, me: Membership, kind: Kind, access: Access = accessFor(me, book)): Part[] {
+export function serialiseList(
+  book: EventBook,
+  me: Membership,
+  kind: Kind,
+  access: Access = accessFor(me, book),
+): Part[] {
   const parts: Part[] = ['['];
   let [position, revision, seen] = [0, 0, ''];
   let visible: Entry[] = [];
 
   function endRun(): void {
-    const serialise = () => visible.map((entry) => jsonFor(me, entry)).join(',');
     if (visible.length > 0) {
       // The key says which records these are, at which version, and how much of each is seen.
       const key = `${book.instance} ${kind} ${position} ${revision} ${seen}`;
-      const isPersonal = kind === 'members' && me.role !== 'owner' && seen.includes('w');
-      let piece = pieces.get(key);
-      if (!piece) piece = new Piece(serialise());
-      if (!isPersonal) pieces.set(key, piece);
+      const piece = pieces.get(key) ?? new Piece(visible.map((entry) => jsonFor(me, entry)).join(','));
+      // The run that holds a member's own details is of use to nobody else.
+      if (me.role === 'owner' || !seen.includes('w')) pieces.set(key, piece);
       if (parts.length > 1) parts.push(',');
       parts.push(piece);
     }
@@ -98,5 +111,9 @@ export function serialiseUpdate(book: EventBook, me: Membership, since: string |
   const content = follows ? changes(book, me, from.revision) : wholeBook(book, me);
   const cursor = cursorFor(book, me);
   const isEmpty = content.length === 0;
-  return { cursor, isEmpty, fields: [`"cursor":"${cursor}","reset":${!follows}`, ...(isEmpty ? [',"removed":{}'] : content)] };
+  return {
+    cursor,
+    isEmpty,
+    fields: [`"cursor":"${cursor}","reset":${!follows}`, ...(isEmpty ? [',"removed":{}'] : content)],
+  };
 }

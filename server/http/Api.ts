@@ -10,15 +10,13 @@ import type { Draft } from '../book/Draft';
 import type { EventBook } from '../book/EventBook';
 import { cursorFor } from '../book/serialise';
 import type { Context } from '../context';
+import { RawJson } from './RawJson';
+
+export { RawJson };
 
 type Method = 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
 type Route = `${Method} /api/${string}`;
 type EventRoute = `${Method} /api/events/:eventId${string}`;
-
-/** A reply that is already serialised. */
-export class RawJson {
-  constructor(readonly text: string) {}
-}
 
 interface Spec<S> {
   summary: string;
@@ -137,7 +135,8 @@ export class Api {
           query: (name) => readQuery(request, name),
         });
         if (result === undefined) return reply.sent ? reply : reply.code(204).send();
-        return result instanceof RawJson ? reply.type('application/json').send(result.text) : result;
+        if (Array.isArray(result)) return new RawJson(JSON.stringify(result)).send(reply);
+        return result instanceof RawJson ? result.send(reply) : result;
       },
     });
   }

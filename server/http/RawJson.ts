@@ -62,7 +62,9 @@ export class RawJson {
   async send(reply: FastifyReply): Promise<void> {
     const pieces = this.pieces();
     let buffers = pieces.map(({ bytes }) => bytes);
-    const acceptsGzip = /\bgzip\b(?!\s*;\s*q=0(\.0*)?\s*(,|$))/.test(reply.request.headers['accept-encoding'] ?? '');
+    const acceptsGzip = /\bgzip\b(?!\s*;\s*q=0(\.0*)?\s*(,|$))/.test(
+      reply.request.headers['accept-encoding'] ?? '',
+    );
     if (acceptsGzip && sizeOf(buffers) >= WORTH_COMPRESSING) {
       buffers = await gzip(pieces);
       reply.header('content-encoding', 'gzip');

@@ -7,6 +7,7 @@ import { activeMember } from '../book/admit';
 import type { BookStore } from '../book/BookStore';
 import type { EventBook } from '../book/EventBook';
 import { serialiseUpdate } from '../book/serialise';
+import { RawJson } from '../http/RawJson';
 
 /** A reader this far behind is cut off. It reconnects and catches up, which costs less than its backlog. */
 const MAX_BACKLOG_BYTES = 8 * 1024 * 1024;
@@ -19,9 +20,9 @@ export interface Subscription {
   cursor: string | null;
 }
 
-export function sendText(socket: WebSocket, text: string): void {
+export function sendText(socket: WebSocket, text: string | Buffer): void {
   if (socket.bufferedAmount > MAX_BACKLOG_BYTES) socket.terminate();
-  else socket.send(text);
+  else socket.send(text, { binary: false });
 }
 
 export const sendFrame = (socket: WebSocket, frame: Frame): void => sendText(socket, JSON.stringify(frame));
@@ -108,6 +109,7 @@ export class Subscriptions {
     const { cursor, fields, isEmpty } = serialiseUpdate(book, me, from);
     if (isEmpty && !evenIfEmpty) return;
     subscription.cursor = cursor;
-    sendText(socket, `{"type":"book","eventId":"${eventId}","from":${JSON.stringify(from)},${fields}}`);
+    const head = `{"type":"book","eventId":"${eventId}","from":${JSON.stringify(from)},`;
+    sendText(socket, new RawJson(head, ...fields, '}').join());
   }
 }

@@ -19,7 +19,7 @@ export const sectionsFeature: Feature = (api, { books }) => {
     api.member(
       `GET ${path}`,
       { summary: `The ${kind} that the caller may see`, needs: [SECTION_OF[kind], 'view'] },
-      ({ book, me }) => new RawJson(serialiseList(book, me, kind)),
+      ({ book, me }) => new RawJson(...serialiseList(book, me, kind)),
     );
     // A document is created by uploading its file.
     if (kind !== 'documents') {
