@@ -61,3 +61,19 @@ export const updateUser = (db: Db, id: string, fields: Partial<UserRow>, now: nu
     .where('id', '=', id)
     .returningAll()
     .executeTakeFirstOrThrow(signedOut);
+
+/** Holds the account as it is until the transaction ends. Undefined once it has been deleted. */
+export const lockUser = (trx: Db, id: string): Promise<UserRow | undefined> =>
+  trx
+    .updateTable('users')
+    .set((eb) => ({ updatedAt: eb.ref('updatedAt') }))
+    .where('id', '=', id)
+    .returningAll()
+    .executeTakeFirst();
+
+/** Like `lockUser`, for the caller's own account. */
+export async function lockOwnUser(trx: Db, id: string): Promise<UserRow> {
+  const user = await lockUser(trx, id);
+  if (!user) throw signedOut();
+  return user;
+}

@@ -1,0 +1,13 @@
+const signedIn = [
+  'PATCH /api/me',
+  'DELETE /api/me',
+  'PUT /api/me/password',
+  'POST /api/me/confirmation',
+  'PUT /api/me/photo',
+  'DELETE /api/me/photo',
+];
+
+export const rows = [
+  { route: 'GET /api/photos/:id', needs: 'nothing' },
+  ...signedIn.map((route) => ({ route, needs: 'sign-in' })),
+];
