@@ -1,7 +1,6 @@
 import { EVERYONE } from '../../utils/access/audience';
+import { NO_CATEGORY } from '../../utils/contacts/directory';
 import type { SectionRules } from '../sections/SectionRules';
-
-const NO_CATEGORY = 'Other';
 
 export const contactRules: SectionRules<'contacts'> = {
   defaults: () => ({

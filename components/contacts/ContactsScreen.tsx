@@ -1,0 +1,68 @@
+import { mdiCardAccountPhoneOutline, mdiMagnify, mdiPlus } from '@mdi/js';
+import { useDeferredValue, useMemo, useState } from 'react';
+import { useCanEdit } from '../../hooks/useBook';
+import { useCategories } from '../../hooks/useContacts';
+import { contactMatcher, type Category } from '../../utils/contacts/directory';
+import { count } from '../../utils/words';
+import { useGo } from '../shell/useGo';
+import { Button } from '../ui/Button';
+import { EmptyState } from '../ui/EmptyState';
+import { GroupedList, withHeadings } from '../ui/GroupedList';
+import { Page } from '../ui/Page';
+import { SearchField } from '../ui/SearchField';
+import { ContactRow } from './ContactRow';
+
+function Directory({ categories }: { categories: Category[] }) {
+  const [typed, setTyped] = useState('');
+  const query = useDeferredValue(typed);
+  const entries = useMemo(() => {
+    const matches = contactMatcher(query);
+    return withHeadings(categories.map(({ heading, items }) => ({ heading, items: items.filter(matches) })));
+  }, [categories, query]);
+  return (
+    <>
+      <SearchField label="Search contacts" value={typed} onChange={setTyped} />
+      {entries.length > 0 ? (
+        // A new search starts at the top.
+        <GroupedList
+          key={query}
+          entries={entries}
+          renderRow={(contact) => <ContactRow contact={contact} />}
+        />
+      ) : (
+        <EmptyState
+          icon={mdiMagnify}
+          title="Nobody found"
+          text="Try a name, a company, a function or a number."
+        />
+      )}
+    </>
+  );
+}
+
+export function ContactsScreen() {
+  const categories = useCategories();
+  const canEdit = useCanEdit('contacts');
+  const go = useGo();
+  const total = categories.reduce((sum, { items }) => sum + items.length, 0);
+  const add = { label: 'Add', icon: mdiPlus, onPress: () => go.sheet('contacts', 'edit') };
+  return (
+    <Page title="Contacts" subtitle={total > 0 && count(total, 'contact')} primary={canEdit && add}>
+      {total > 0 ? (
+        <Directory categories={categories} />
+      ) : (
+        <EmptyState
+          icon={mdiCardAccountPhoneOutline}
+          title="No contacts yet"
+          text={
+            canEdit
+              ? 'Add the people that your crew may need to reach on the day.'
+              : 'They appear here as soon as the producer shares them.'
+          }
+        >
+          {canEdit && <Button kind="tinted" {...add} label="Add the first contact" />}
+        </EmptyState>
+      )}
+    </Page>
+  );
+}

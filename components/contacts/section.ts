@@ -1,0 +1,10 @@
+import type { SectionModule } from '../shell/SectionModule';
+import { ContactEditor } from './ContactEditor';
+import { ContactSheet } from './ContactSheet';
+import { ContactsScreen } from './ContactsScreen';
+
+export const contactsSection: SectionModule = {
+  Screen: ContactsScreen,
+  sheets: { contact: ContactSheet },
+  editorSheets: { edit: ContactEditor },
+};
