@@ -1,0 +1,60 @@
+import { mdiCheckboxBlankOutline, mdiCheckboxMarked } from '@mdi/js';
+import { memo } from 'react';
+import { StyleSheet } from 'react-native';
+import { usePeople } from '../../hooks/useMembers';
+import { useCanTick } from '../../hooks/useTasks';
+import type { ShownTask } from '../../utils/tasks/ticks';
+import { listOf } from '../../utils/words';
+import { useGo } from '../shell/useGo';
+import { Icon } from '../ui/Icon';
+import { Row } from '../ui/Row';
+import { Tap } from '../ui/Tap';
+import { BIG_TARGET, RADIUS } from '../ui/theme';
+import { TaskState } from './TaskState';
+
+interface Props {
+  task: ShownTask;
+  onToggle(task: ShownTask): void;
+}
+
+export const TaskRow = memo(function TaskRow({ task, onToggle }: Props) {
+  const go = useGo();
+  const { nameOf } = usePeople();
+  const canTick = useCanTick(task);
+  const isDone = task.status === 'done';
+  return (
+    <Row
+      title={task.title}
+      detail={listOf(task.assigneeIds.map(nameOf)) || 'Not assigned'}
+      tone={isDone ? 'muted' : 'text'}
+      onPress={() => go.sheet('tasks', 'task', task.id)}
+      tags={<TaskState task={task} />}
+      before={
+        <Tap
+          role="checkbox"
+          aria-checked={isDone}
+          aria-label={task.title}
+          disabled={!canTick}
+          onPress={() => onToggle(task)}
+          style={styles.box}
+        >
+          <Icon
+            path={isDone ? mdiCheckboxMarked : mdiCheckboxBlankOutline}
+            size={30}
+            tone={isDone ? 'accent' : 'muted'}
+          />
+        </Tap>
+      }
+    />
+  );
+});
+
+const styles = StyleSheet.create({
+  box: {
+    width: BIG_TARGET,
+    height: BIG_TARGET,
+    borderRadius: RADIUS.control,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});

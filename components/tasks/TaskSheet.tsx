@@ -1,0 +1,106 @@
+import {
+  mdiAccountMultipleOutline,
+  mdiAlertCircleOutline,
+  mdiCheck,
+  mdiCheckCircleOutline,
+  mdiClockAlertOutline,
+  mdiClockOutline,
+  mdiCloudUploadOutline,
+  mdiNoteTextOutline,
+  mdiPencilOutline,
+  mdiUndo,
+} from '@mdi/js';
+import { StyleSheet } from 'react-native';
+import { useCanEdit, useZone } from '../../hooks/useBook';
+import { usePeople } from '../../hooks/useMembers';
+import { useNow } from '../../hooks/useNow';
+import { toggleTask, useCanTick, useTask } from '../../hooks/useTasks';
+import { describeDue, isOverdue } from '../../utils/tasks/due';
+import type { ShownTask, Tick } from '../../utils/tasks/ticks';
+import { formatWhen, zoneCity } from '../../utils/time/format';
+import { dotted, listOf } from '../../utils/words';
+import { useGo } from '../shell/useGo';
+import { Banner } from '../ui/Banner';
+import { Button } from '../ui/Button';
+import { Fact, GoneSheet } from '../ui/details';
+import { Line } from '../ui/layout';
+import { Sheet } from '../ui/Sheet';
+import { Text } from '../ui/Text';
+
+function TickBanner({ tick: { failure } }: { tick: Tick }) {
+  const go = useGo();
+  if (failure === null)
+    return (
+      <Banner
+        mood="warning"
+        icon={mdiCloudUploadOutline}
+        text="Pending. The others see it once it is sent."
+      />
+    );
+  const action = { label: 'Review', onPress: () => go.swapSheet('book', 'unsent') };
+  return <Banner mood="danger" icon={mdiAlertCircleOutline} text={`Failed: ${failure}`} action={action} />;
+}
+
+function TaskDetails({ task }: { task: ShownTask }) {
+  const zone = useZone();
+  const now = useNow();
+  const { nameOf } = usePeople();
+  const canEdit = useCanEdit('tasks');
+  const canTick = useCanTick(task);
+  const go = useGo();
+  const { tick, dueAt, doneAt } = task;
+  const isDone = task.status === 'done';
+
+  const footer = canTick && (
+    <Line wrap>
+      {canEdit && (
+        <Button
+          big
+          icon={mdiPencilOutline}
+          label="Edit"
+          onPress={() => go.swapSheet('tasks', 'edit', task.id)}
+          style={styles.button}
+        />
+      )}
+      <Button
+        big
+        kind={isDone ? 'secondary' : 'primary'}
+        icon={isDone ? mdiUndo : mdiCheck}
+        label={isDone ? 'Reopen' : 'Mark as done'}
+        onPress={() => toggleTask(task)}
+        style={styles.button}
+      />
+    </Line>
+  );
+  return (
+    <Sheet title="Task" footer={footer}>
+      <Text kind="heading" role="heading" aria-level={2} selectable>
+        {task.title}
+      </Text>
+      {isOverdue(task, now) && <Banner mood="danger" icon={mdiClockAlertOutline} text="Overdue" />}
+      <Fact
+        icon={mdiCheckCircleOutline}
+        text={doneAt && `Done by ${nameOf(task.doneBy)}`}
+        detail={doneAt && formatWhen(doneAt, zone, now)}
+      />
+      <Fact
+        icon={mdiClockOutline}
+        text={dueAt && `Due ${describeDue(dueAt, zone, now)}`}
+        detail={`${zoneCity(zone)} time`}
+      />
+      <Fact icon={mdiAccountMultipleOutline} text={listOf(task.assigneeIds.map(nameOf)) || 'Not assigned'} />
+      <Fact icon={mdiNoteTextOutline} text={task.note} />
+      <Text kind="small" tone="muted">
+        {dotted(`Added by ${nameOf(task.createdBy)}`, formatWhen(task.createdAt, zone, now))}
+      </Text>
+      {tick && <TickBanner tick={tick} />}
+    </Sheet>
+  );
+}
+
+export function TaskSheet({ id }: { id?: string }) {
+  const task = useTask(id);
+  return task ? <TaskDetails task={task} /> : <GoneSheet title="Task" />;
+}
+
+const styles = StyleSheet.create({ button: { flexGrow: 1, flexBasis: 160 } });

@@ -1,0 +1,59 @@
+import {
+  mdiAlertCircleOutline,
+  mdiCalendarBlankOutline,
+  mdiCheck,
+  mdiClockAlertOutline,
+  mdiClockOutline,
+  mdiCloudUploadOutline,
+} from '@mdi/js';
+import { StyleSheet } from 'react-native';
+import { useZone } from '../../hooks/useBook';
+import { usePeople } from '../../hooks/useMembers';
+import { useNow } from '../../hooks/useNow';
+import { describeDue, isOverdue } from '../../utils/tasks/due';
+import type { ShownTask } from '../../utils/tasks/ticks';
+import { formatWhen } from '../../utils/time/format';
+import { dotted } from '../../utils/words';
+import { Icon } from '../ui/Icon';
+import { Line } from '../ui/layout';
+import { Text } from '../ui/Text';
+import type { Tone } from '../ui/theme';
+
+function useWords(task: ShownTask): { icon: string; text: string; tone: Tone } {
+  const zone = useZone();
+  const now = useNow();
+  const { nameOf } = usePeople();
+  const { tick, doneAt, dueAt } = task;
+  if (tick?.failure) return { icon: mdiAlertCircleOutline, text: 'Failed', tone: 'danger' };
+  if (tick) return { icon: mdiCloudUploadOutline, text: 'Pending', tone: 'warning' };
+  if (doneAt) {
+    const text = dotted(`Done by ${nameOf(task.doneBy)}`, formatWhen(doneAt, zone, now));
+    return { icon: mdiCheck, text, tone: 'muted' };
+  }
+  if (!dueAt) return { icon: mdiCalendarBlankOutline, text: 'No due date', tone: 'muted' };
+  const due = describeDue(dueAt, zone, now);
+  return isOverdue(task, now)
+    ? { icon: mdiClockAlertOutline, text: dotted('Overdue', due), tone: 'danger' }
+    : { icon: mdiClockOutline, text: `Due ${due}`, tone: 'text' };
+}
+
+/** Always there, and always one line of one width: a tick changes no row's height, so the next box stays put. */
+export function TaskState({ task }: { task: ShownTask }) {
+  const { icon, text, tone } = useWords(task);
+  return (
+    <Line gap={6} style={styles.state}>
+      <Icon path={icon} size={18} tone={tone} />
+      <Text
+        kind={tone === 'danger' ? 'label' : 'small'}
+        tone={tone}
+        digits
+        numberOfLines={1}
+        style={styles.words}
+      >
+        {text}
+      </Text>
+    </Line>
+  );
+}
+
+const styles = StyleSheet.create({ state: { width: 280, maxWidth: '100%' }, words: { flex: 1 } });

@@ -1,0 +1,75 @@
+import { mdiCheckboxMarkedCircleOutline, mdiPlus } from '@mdi/js';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useCanEdit } from '../../hooks/useBook';
+import { useTaskList } from '../../hooks/useTaskList';
+import { TASK_FILTERS, type TaskFilter } from '../../utils/tasks/arrange';
+import { useGo } from '../shell/useGo';
+import { EventClock } from '../timeline/EventClock';
+import { Button } from '../ui/Button';
+import { Segments } from '../ui/choices';
+import { EmptyState } from '../ui/EmptyState';
+import { GroupedList, withHeadings } from '../ui/GroupedList';
+import { Page } from '../ui/Page';
+import { TaskRow } from './TaskRow';
+
+const FILTERS = TASK_FILTERS.map((filter) => ({ value: filter, label: filter }));
+
+const NOTHING_UNDER: Partial<Record<TaskFilter, { title: string; text: string }>> = {
+  Mine: { title: 'Nothing for you', text: 'Tasks that are assigned to you appear here.' },
+  Open: { title: 'Everything is done', text: 'No task is open.' },
+  Done: { title: 'Nothing is done yet', text: 'Ticked tasks appear here, with who ticked them.' },
+};
+
+export function TasksScreen() {
+  const { isEmpty, groups, filter, chooseFilter, settle, toggle } = useTaskList();
+  const canEdit = useCanEdit('tasks');
+  const go = useGo();
+  useFocusEffect(useCallback(() => settle, [settle]));
+  const entries = useMemo(
+    () =>
+      withHeadings([
+        { heading: 'To do', items: groups.open },
+        { heading: 'Done', items: groups.done },
+      ]),
+    [groups],
+  );
+  const add = { label: 'Add', icon: mdiPlus, onPress: () => go.sheet('tasks', 'edit') };
+  const nothing = NOTHING_UNDER[filter];
+
+  return (
+    <Page title="Tasks" subtitle={<EventClock />} primary={canEdit && add}>
+      {isEmpty ? (
+        <EmptyState
+          icon={mdiCheckboxMarkedCircleOutline}
+          title="No tasks yet"
+          text={
+            canEdit
+              ? 'List what remains to be done, and who does it.'
+              : 'They appear here as soon as someone adds one for you.'
+          }
+        >
+          {canEdit && <Button kind="tinted" {...add} label="Add the first task" />}
+        </EmptyState>
+      ) : (
+        <>
+          <View style={styles.filters}>
+            <Segments label="Show" options={FILTERS} value={filter} onChange={chooseFilter} />
+          </View>
+          {entries.length === 0 && nothing ? (
+            <EmptyState icon={mdiCheckboxMarkedCircleOutline} {...nothing} />
+          ) : (
+            <GroupedList
+              key={filter}
+              entries={entries}
+              renderRow={(task) => <TaskRow task={task} onToggle={toggle} />}
+            />
+          )}
+        </>
+      )}
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({ filters: { maxWidth: 440 } });

@@ -1,0 +1,12 @@
+import { useOwnOpenCount } from '../../hooks/useTasks';
+import type { SectionModule } from '../shell/SectionModule';
+import { TaskEditor } from './TaskEditor';
+import { TaskSheet } from './TaskSheet';
+import { TasksScreen } from './TasksScreen';
+
+export const tasksSection: SectionModule = {
+  Screen: TasksScreen,
+  sheets: { task: TaskSheet },
+  editorSheets: { edit: TaskEditor },
+  useBadge: useOwnOpenCount,
+};

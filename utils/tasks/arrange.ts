@@ -1,0 +1,35 @@
+import type { Task } from '../model/records';
+
+export const TASK_FILTERS = ['All', 'Mine', 'Open', 'Done'] as const;
+export type TaskFilter = (typeof TASK_FILTERS)[number];
+
+export const isAssignedTo = (userId: string | null, task: Task): boolean =>
+  userId !== null && task.assigneeIds.includes(userId);
+
+/** Stored times sort as text, and this sorts after all of them. */
+const NEVER = '~';
+const compare = (a: string | null, b: string | null) => (a === b ? 0 : (a ?? NEVER) < (b ?? NEVER) ? -1 : 1);
+
+/**
+ * Open tasks soonest first, done ones latest first. A task in `held` takes the place that it had as that
+ * earlier version, so a row that was just ticked stays under the finger.
+ */
+export function arrangeTasks<T extends Task>(
+  tasks: readonly T[],
+  filter: TaskFilter,
+  userId: string | null,
+  held: ReadonlyMap<string, Pick<Task, 'status' | 'doneAt'>>,
+): { open: T[]; done: T[] } {
+  const placed = (task: T) => held.get(task.id) ?? task;
+  const wanted = filter === 'Mine' ? tasks.filter((task) => isAssignedTo(userId, task)) : tasks;
+  const withStatus = (status: Task['status']) => wanted.filter((task) => placed(task).status === status);
+  const byAge = (a: T, b: T) => compare(a.createdAt, b.createdAt) || compare(a.id, b.id);
+  return {
+    open:
+      filter === 'Done' ? [] : withStatus('open').sort((a, b) => compare(a.dueAt, b.dueAt) || byAge(a, b)),
+    done:
+      filter === 'Open'
+        ? []
+        : withStatus('done').sort((a, b) => compare(placed(b).doneAt, placed(a).doneAt) || byAge(a, b)),
+  };
+}
