@@ -1,3 +1,40 @@
-export function SettingsSheet() {
-  return null;
+import { mdiCogOutline } from '@mdi/js';
+import { useUser } from '../../hooks/useSession';
+import type { ScreenProps } from '../shell/routes';
+import { EmptyState } from '../ui/EmptyState';
+import { Sheet } from '../ui/Sheet';
+import { DeleteAccountSheet } from './DeleteAccountSheet';
+import { PasswordSheet } from './PasswordSheet';
+import { ProfileSheet } from './ProfileSheet';
+
+export function SettingsSheet({ route, navigation }: ScreenProps<'SettingsSheet'>) {
+  const user = useUser();
+  if (!user) return null;
+  switch (route.params.sheet) {
+    case 'profile':
+      return <ProfileSheet user={user} />;
+    case 'password':
+      return <PasswordSheet user={user} />;
+    case 'delete':
+      return (
+        <DeleteAccountSheet
+          user={user}
+          onOpenEvent={(eventId) =>
+            navigation.reset({
+              routes: [{ name: 'Events' }, { name: 'Event', params: { eventId, section: 'people' } }],
+            })
+          }
+        />
+      );
+    default:
+      return (
+        <Sheet title="Settings" bare>
+          <EmptyState
+            icon={mdiCogOutline}
+            title="There is no such setting"
+            text="Close this to see them all."
+          />
+        </Sheet>
+      );
+  }
 }

@@ -1,0 +1,27 @@
+import { mdiEmailAlertOutline } from '@mdi/js';
+import { resendConfirmation } from '../../hooks/useAccount';
+import { useAction } from '../../hooks/useAction';
+import { notify } from '../../hooks/useNotices';
+import { usePreference } from '../../hooks/usePreference';
+import { Banner } from '../ui/Banner';
+
+export function AddressBanner({ email }: { email: string }) {
+  const sendsMail = usePreference('serverInfo')?.sendsMail !== false;
+  const sending = useAction(async () => {
+    await resendConfirmation();
+    notify({
+      text: sendsMail
+        ? `Link sent to ${email}. Open it on this device within 15 minutes.`
+        : 'This server sends no mail, so the link is printed on its console. Ask whoever runs it.',
+      sticky: true,
+    });
+  });
+  return (
+    <Banner
+      mood="warning"
+      icon={mdiEmailAlertOutline}
+      text="Address not confirmed. Once it is, events that invite you appear by themselves."
+      action={{ label: 'Send link', onPress: sending.run }}
+    />
+  );
+}

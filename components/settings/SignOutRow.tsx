@@ -1,0 +1,43 @@
+import { mdiLogout } from '@mdi/js';
+import { useAction } from '../../hooks/useAction';
+import { useUnsentCount } from '../../hooks/useOutbox';
+import { signOut, useOnline } from '../../hooks/useSession';
+import { count } from '../../utils/words';
+import { Icon } from '../ui/Icon';
+import { Row } from '../ui/Row';
+import { useConfirm, type Question } from '../ui/useConfirm';
+
+function warning(unsent: number, online: boolean): Pick<Question, 'title' | 'text'> | undefined {
+  if (unsent > 0) {
+    return {
+      title: `${count(unsent, 'item is', 'items are')} not sent yet`,
+      text: 'Signing out deletes the messages, ticks and confirmations that still wait on this device.',
+    };
+  }
+  if (online) return undefined;
+  return {
+    title: 'Sign out while offline?',
+    text: 'Your events leave this device, and signing in again needs a connection.',
+  };
+}
+
+export function SignOutRow() {
+  const question = warning(useUnsentCount(), useOnline());
+  const { confirm, dialog } = useConfirm();
+  const leaving = useAction(signOut);
+
+  async function leave(): Promise<void> {
+    const answers = { confirm: 'Sign out anyway', cancel: 'Stay signed in', danger: true };
+    if (!question || (await confirm({ ...question, ...answers }))) await leaving.run();
+  }
+  return (
+    <>
+      <Row
+        title={leaving.busy ? 'Signing out…' : 'Sign out'}
+        leading={<Icon path={mdiLogout} />}
+        onPress={leave}
+      />
+      {dialog}
+    </>
+  );
+}

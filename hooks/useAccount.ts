@@ -1,0 +1,66 @@
+import { useEffect, useState } from 'react';
+import { changePassword, changeProfile, reloadAccount, setPhoto } from '../lib/account/account';
+import { choosePhoto } from '../lib/account/choosePhoto';
+import { notify } from '../lib/notices';
+import { on } from '../lib/signals';
+import { passwordChangeSchema, profileSchema } from '../utils/model/accountSchemas';
+import { messageOf } from '../utils/model/errors';
+import type { NotificationChoices, User } from '../utils/model/people';
+import { toE164, typedPhone, typedPhoneField } from '../utils/phone/typedPhone';
+import { useDraft } from './useDraft';
+import { usePhoneCountry } from './usePhoneCountry';
+
+export { deleteAccount, removePhoto, resendConfirmation } from '../lib/account/account';
+
+/** The address may be confirmed in another app, and the profile changed on another device. */
+export function useFreshAccount(): void {
+  useEffect(() => {
+    const reload = () => void reloadAccount().catch(() => undefined);
+    reload();
+    return on('woke', reload);
+  }, []);
+}
+
+export async function replacePhoto(): Promise<void> {
+  const photo = await choosePhoto();
+  if (photo) await setPhoto(photo);
+}
+
+const profileForm = profileSchema.pick(['displayName']).shape({ phone: typedPhoneField() });
+
+export function useProfileEditor(user: User) {
+  const initial = { displayName: user.displayName, phone: typedPhone(user.phone, usePhoneCountry()) };
+  return {
+    draft: useDraft(profileForm, initial),
+    save: ({ displayName, phone }: typeof initial) => changeProfile({ displayName, phone: toE164(phone) }),
+  };
+}
+
+export function usePasswordEditor() {
+  const initial = { currentPassword: '', password: '' };
+  return {
+    draft: useDraft(passwordChangeSchema, initial),
+    async save(values: typeof initial) {
+      await changePassword(values);
+      notify({ text: 'Password saved. Your other devices are signed out.' });
+    },
+  };
+}
+
+type Kind = keyof NotificationChoices;
+
+/** A switch moves at once, and moves back if the change could not be saved. */
+export function useNotificationChoices(user: User) {
+  const [unsaved, setUnsaved] = useState<{ kind: Kind; isOn: boolean }[]>([]);
+  return {
+    choices: { ...user.notifications, ...Object.fromEntries(unsaved.map(({ kind, isOn }) => [kind, isOn])) },
+    async choose(kind: Kind, isOn: boolean) {
+      const choice = { kind, isOn };
+      setUnsaved((before) => [...before, choice]);
+      await changeProfile({ notifications: { [kind]: isOn } }).catch((error: unknown) =>
+        notify({ text: messageOf(error) }),
+      );
+      setUnsaved((before) => before.filter((other) => other !== choice));
+    },
+  };
+}
