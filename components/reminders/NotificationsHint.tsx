@@ -1,3 +1,39 @@
+import { mdiBellOffOutline, mdiClose } from '@mdi/js';
+import { StyleSheet } from 'react-native';
+import { useNotificationsHint } from '../../hooks/useDeviceNotifications';
+import { Button, IconButton } from '../ui/Button';
+import { Icon } from '../ui/Icon';
+import { Line } from '../ui/layout';
+import { Text } from '../ui/Text';
+import { MOODS, RADIUS, usePalette } from '../ui/theme';
+import { REMEDY_LABELS } from './remedyLabels';
+
 export function NotificationsHint() {
-  return null;
+  const hint = useNotificationsHint();
+  const backgroundColor = usePalette()[MOODS.plain.ground];
+  if (!hint) return null;
+  const { brief, remedy } = hint.obstacle;
+  return (
+    <Line gap={0} style={[styles.hint, { backgroundColor }]}>
+      <Icon path={mdiBellOffOutline} size={20} tone="muted" />
+      <Text kind="small" style={styles.words}>
+        {brief}
+      </Text>
+      {remedy && (
+        <Button
+          kind="quiet"
+          label={REMEDY_LABELS[remedy].short}
+          onPress={() => hint.apply(remedy)}
+          style={styles.remedy}
+        />
+      )}
+      <IconButton label="Hide this hint" icon={mdiClose} tone="muted" onPress={hint.hide} />
+    </Line>
+  );
 }
+
+const styles = StyleSheet.create({
+  hint: { paddingLeft: 14, borderRadius: RADIUS.control },
+  words: { flex: 1, paddingLeft: 10, paddingVertical: 4 },
+  remedy: { paddingHorizontal: 10, maxWidth: '40%' },
+});

@@ -1,5 +1,41 @@
+import { mdiBellOffOutline, mdiBellRing } from '@mdi/js';
+import { StyleSheet } from 'react-native';
+import { useIsViewingAs } from '../../hooks/useBook';
+import { notify } from '../../hooks/useNotices';
+import { useReminder } from '../../hooks/useReminder';
 import type { Moment } from '../../utils/model/records';
+import { Icon } from '../ui/Icon';
+import { Tap } from '../ui/Tap';
+import { RADIUS, TARGET } from '../ui/theme';
 
-export function ReminderBell(_props: { moment: Moment }) {
-  return null;
+export function ReminderBell({ moment }: { moment: Moment }) {
+  const { enabled, describe, change } = useReminder(moment);
+  if (useIsViewingAs()) return null;
+
+  const toggle = () =>
+    change({ enabled: !enabled }, (chosen) => {
+      const { rings, text } = describe(Date.now(), chosen);
+      if (chosen.enabled) notify({ text: rings ? text : `This reminder will not ring. ${text}.` });
+    });
+  return (
+    <Tap
+      role="switch"
+      aria-checked={enabled}
+      aria-label={`Remind me of ${moment.title}`}
+      onPress={() => void toggle()}
+      style={styles.bell}
+    >
+      <Icon path={enabled ? mdiBellRing : mdiBellOffOutline} size={22} tone={enabled ? 'accent' : 'muted'} />
+    </Tap>
+  );
 }
+
+const styles = StyleSheet.create({
+  bell: {
+    width: TARGET,
+    height: TARGET,
+    borderRadius: RADIUS.control,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});

@@ -1,5 +1,59 @@
+import { useIsViewingAs, useZone } from '../../hooks/useBook';
+import { useNow } from '../../hooks/useNow';
+import { useReminder } from '../../hooks/useReminder';
+import { useOnline } from '../../hooks/useSession';
 import type { Moment } from '../../utils/model/records';
+import { ALL_DAY_CLOCK, minutesBefore, reminderTarget } from '../../utils/reminders/fireTime';
+import { offsetChoices } from '../../utils/timeline/reminderOffsets';
+import { SwitchRow } from '../ui/choices';
+import { Card } from '../ui/layout';
+import { SelectField } from '../ui/SelectField';
+import { Text } from '../ui/Text';
 
-export function ReminderControl(_props: { moment: Moment }) {
-  return null;
+/** The usual offsets, with the moment's own and this person's even if they are unusual. */
+function offsetsFor({ remindMinutesBefore, allDay }: Moment, chosen: number) {
+  const own = offsetChoices(chosen).filter(({ value }) => value === chosen);
+  return [...offsetChoices(remindMinutesBefore).filter(({ value }) => value !== chosen), ...own]
+    .sort((a, b) => a.value - b.value)
+    .map(({ value, label }) => ({
+      value,
+      label: allDay ? `${value === 0 ? 'At' : label} ${ALL_DAY_CLOCK}` : label,
+      detail: value === remindMinutesBefore ? 'As set for everyone' : undefined,
+    }));
+}
+
+export function ReminderControl({ moment }: { moment: Moment }) {
+  const { choice, enabled, describe, change } = useReminder(moment);
+  const now = useNow();
+  const zone = useZone();
+  const online = useOnline();
+  if (useIsViewingAs() || reminderTarget(moment, zone) <= now) return null;
+
+  const minutes = minutesBefore(moment, choice);
+  return (
+    <Card padded gap={12}>
+      <SwitchRow
+        label="Remind me"
+        detail={describe(now).text}
+        value={enabled}
+        disabled={!online}
+        onChange={(on) => change({ enabled: on })}
+      />
+      {enabled && online && (
+        <SelectField
+          label="When"
+          options={offsetsFor(moment, minutes)}
+          value={minutes}
+          onChange={(value) =>
+            void change({ minutesBefore: value === moment.remindMinutesBefore ? null : value })
+          }
+        />
+      )}
+      {!online && (
+        <Text kind="small" tone="muted">
+          Reminders ring offline, but changing one needs a connection.
+        </Text>
+      )}
+    </Card>
+  );
 }

@@ -1,0 +1,66 @@
+import {
+  mdiAlarm,
+  mdiBellCheckOutline,
+  mdiBellOffOutline,
+  mdiCellphoneMessage,
+  mdiCellphoneMessageOff,
+} from '@mdi/js';
+import { useDeviceNotifications } from '../../hooks/useDeviceNotifications';
+import { Banner } from '../ui/Banner';
+import { Button } from '../ui/Button';
+import { Fact } from '../ui/details';
+import { Column } from '../ui/layout';
+import { REMEDY_LABELS } from './remedyLabels';
+
+/** Whether this device can ring, and how to make it. It has no frame or title of its own. */
+export function DeviceNotifications() {
+  const { ability, pushes, obstacle, apply } = useDeviceNotifications();
+  if (!ability) return null;
+  const isBrowser = ability.platform === 'web';
+  // Exact alarms can be taken away without the app learning of it, so the way there stays.
+  const remedy = obstacle ? obstacle.remedy : ability.exactAlarms !== 'not-needed' && 'allow-exact-alarms';
+
+  return (
+    <Column gap={14}>
+      {obstacle ? (
+        <Banner mood="warning" icon={mdiBellOffOutline} text={obstacle.advice} />
+      ) : (
+        <Fact
+          icon={mdiBellCheckOutline}
+          text={`Reminders ring ${isBrowser ? 'in this browser' : 'on this device'}`}
+          detail={
+            isBrowser ? 'While this page is open, offline too.' : 'With the app closed, and offline too.'
+          }
+        />
+      )}
+      {!obstacle && remedy && (
+        <Fact
+          icon={mdiAlarm}
+          text="Exact alarms"
+          detail='If reminders come late, check that "Alarms & reminders" is allowed.'
+        />
+      )}
+      {remedy && (
+        <Button
+          kind={obstacle ? 'tinted' : 'secondary'}
+          label={REMEDY_LABELS[remedy].long}
+          onPress={() => apply(remedy)}
+        />
+      )}
+      {pushes && !obstacle && (
+        <Fact icon={mdiCellphoneMessage} text="Changes, tasks and chat are sent to this device" />
+      )}
+      {(isBrowser || pushes === false) && (
+        <Fact
+          icon={mdiCellphoneMessageOff}
+          text="Changes, tasks and chat show only while you have the book open"
+          detail={
+            isBrowser
+              ? 'A browser gets no push notifications.'
+              : 'Push is not set up for this app or its server.'
+          }
+        />
+      )}
+    </Column>
+  );
+}

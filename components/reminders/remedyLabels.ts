@@ -1,0 +1,7 @@
+import type { Remedy } from '../../utils/reminders/obstacles';
+
+export const REMEDY_LABELS: Record<Remedy, { short: string; long: string }> = {
+  ask: { short: 'Allow', long: 'Allow notifications' },
+  'open-settings': { short: 'Turn on', long: 'Open device settings' },
+  'allow-exact-alarms': { short: 'Allow alarms', long: 'Open Alarms & reminders' },
+};

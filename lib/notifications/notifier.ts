@@ -1,0 +1,129 @@
+import * as Notifications from 'expo-notifications';
+import { Linking, Platform } from 'react-native';
+import type { NotificationChoices } from '../../utils/model/people';
+import type { Permission } from '../../utils/reminders/obstacles';
+import { momentPath } from '../../utils/reminders/paths';
+import { askForExactAlarms, exactAlarms } from './exactAlarms';
+import type { NotificationDoor } from './NotificationDoor';
+
+const platform = Platform.OS === 'ios' ? 'ios' : 'android';
+
+/** The server names a push's channel by its topic. */
+const CHANNELS: Record<keyof NotificationChoices, string> = {
+  reminders: 'Reminders',
+  changes: 'Timeline changes',
+  tasks: 'Tasks',
+  chat: 'Chat',
+};
+
+let channelsMade: Promise<unknown> | undefined;
+let pushToken: string | undefined;
+
+/** Android 13 asks for permission, and gives a token, only once there is a channel. */
+function makeChannels(): Promise<unknown> | undefined {
+  if (platform !== 'android') return undefined;
+  return (channelsMade ??= Promise.all(
+    Object.entries(CHANNELS).map(([id, name]) =>
+      Notifications.setNotificationChannelAsync(id, {
+        name,
+        importance: Notifications.AndroidImportance.HIGH,
+      }),
+    ),
+  ));
+}
+
+async function permission(): Promise<Permission> {
+  await makeChannels();
+  const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
+  if (!granted) return canAskAgain ? 'undecided' : 'denied';
+  const channel =
+    platform === 'android' ? await Notifications.getNotificationChannelAsync('reminders') : null;
+  return channel?.importance === Notifications.AndroidImportance.NONE ? 'denied' : 'granted';
+}
+
+const dataOf = ({ request }: Notifications.Notification) =>
+  (request.content.data ?? {}) as { path?: string; tag?: string; fireAt?: number };
+
+export const notifier: NotificationDoor = {
+  listen({ tapped, pushTokenChanged, shouldShowPush }) {
+    Notifications.setNotificationHandler({
+      async handleNotification(notification) {
+        const data = dataOf(notification);
+        // A wake-up has no path, and only a push has a tag.
+        const show = data.path !== undefined && (data.tag === undefined || shouldShowPush(data));
+        return { shouldShowBanner: show, shouldShowList: show, shouldPlaySound: show, shouldSetBadge: false };
+      },
+    });
+
+    const follow = (response: Notifications.NotificationResponse | null) => {
+      const path = response && dataOf(response.notification).path;
+      if (!path) return;
+      // Or the next start would open it again.
+      Notifications.clearLastNotificationResponse();
+      tapped(path);
+    };
+    Notifications.addNotificationResponseReceivedListener(follow);
+    follow(Notifications.getLastNotificationResponse());
+
+    Notifications.addPushTokenListener(({ data }) => {
+      // Asking for the token calls this too.
+      if (data === pushToken) return;
+      pushToken = data as string;
+      pushTokenChanged();
+    });
+  },
+
+  ability: async () => ({ platform, permission: await permission(), exactAlarms: await exactAlarms() }),
+
+  async apply(remedy) {
+    if (remedy === 'allow-exact-alarms') return askForExactAlarms();
+    if (remedy === 'open-settings') return Linking.openSettings();
+    await makeChannels();
+    await Notifications.requestPermissionsAsync();
+  },
+
+  async schedule({ eventId, momentId, fireAt, title, body }) {
+    await Notifications.scheduleNotificationAsync({
+      identifier: momentId,
+      content: {
+        title,
+        body,
+        sound: true,
+        interruptionLevel: 'timeSensitive',
+        data: { path: momentPath(eventId, momentId) },
+      },
+      trigger: {
+        type: Notifications.SchedulableTriggerInputTypes.DATE,
+        date: fireAt,
+        channelId: 'reminders',
+      },
+    });
+  },
+
+  async cancelAllBut(momentIds) {
+    for (const { identifier } of await Notifications.getAllScheduledNotificationsAsync())
+      if (!momentIds.has(identifier)) await Notifications.cancelScheduledNotificationAsync(identifier);
+  },
+
+  async dismiss(test) {
+    if (!test) return Notifications.dismissAllNotificationsAsync();
+    for (const shown of await Notifications.getPresentedNotificationsAsync())
+      if (test(dataOf(shown).path ?? ''))
+        await Notifications.dismissNotificationAsync(shown.request.identifier);
+  },
+
+  async pushAddress() {
+    await makeChannels();
+    // It fails in a build without Firebase's or Apple's set-up, where local reminders still ring.
+    pushToken ??= await Notifications.getDevicePushTokenAsync().then(
+      ({ data }) => data as string,
+      () => undefined,
+    );
+    return pushToken ? { platform, pushToken } : null;
+  },
+
+  async dropPushAddress() {
+    pushToken = undefined;
+    await Notifications.unregisterForNotificationsAsync();
+  },
+};
