@@ -158,6 +158,7 @@ describe('columns', () => {
     ['Datum;Von;Bis;Programmpunkt;Bühne;Wichtig?', 'date start end title track key'],
     ['Día;Hora de inicio;Duración;Actividad;Sala', 'date start duration title track'],
     ['startTime;END_TIME;Session Title;Speaker name;Description', 'start end title - note'],
+    ['Show date;Set start;Expected end;Act', 'date start end title'],
     ['Start (CET);Description;Reminder (min before);ID', 'start title reminder id'],
     [
       'Subject;Start Date;Start Time;End Date;End Time;All day event;Reminder Date',
@@ -182,6 +183,11 @@ describe('columns', () => {
       expect(guessed).toHaveLength(4);
       expect(rows).toHaveLength(2);
     }
+  });
+
+  test('a column of dates under an unknown header is the date only if they are the event’s', async () => {
+    const { mapping, guessed } = await read('Edited,Takes place,Start,Title\n2027-01-05,2027-06-12,10:00,A');
+    expect([mapping, guessed]).toEqual([[null, 'date', 'start', 'title'], ['date']]);
   });
 
   test('start and end may each hold a date', async () => {

@@ -1,6 +1,7 @@
 import type { EventDays } from '../../time/eventDays';
 import { fold } from '../../words';
 import type { Field, Mapping } from './fields';
+import { isEventDay } from './findDateOrder';
 import { headerScore, mapHeaders } from './headerWords';
 import { plainText } from './parseClock';
 import { parseDate } from './parseDate';
@@ -112,11 +113,19 @@ export function findLayout({ rows }: Table, event: EventDays): Layout {
     return pairs.filter(([from = 0, to = 0]) => to >= from).length * 2 > pairs.length;
   };
   // A header merged over two columns leaves the second without one.
-  if ((!hadStart || !headers[start + 1]) && holdsTimes(start + 1))
-    guess(endsLater(start + 1) ? 'end' : 'duration', [start + 1]);
-  // Beside known headers, a column such as "Last edited" is not taken for the date.
+  const next = start + 1;
+  if ((!hadStart || !headers[next]) && holdsTimes(next)) {
+    if (endsLater(next)) guess('end', [next]);
+    else if (!headers[next]) guess('duration', [next]);
+  }
+  // Beside known headers, only the event's own days tell the date from a column such as "Last edited".
+  const isInEvent = (cell: string) =>
+    Object.values(parseDate(plainText(cell), event) ?? {}).some((day) => isEventDay(day, event));
   const mayBeDate = (column: number) =>
-    !hadStart || !headers[column] || mapHeaders([headers[column]])[0] === 'start';
+    !hadStart ||
+    !headers[column] ||
+    mostly(column, isInEvent) ||
+    mapHeaders([headers[column]])[0] === 'start';
   guess(
     'date',
     all.filter((column) => holdsDates(column) && mayBeDate(column)),

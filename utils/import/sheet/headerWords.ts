@@ -39,7 +39,7 @@ const WORDS: Record<Field, string> = {
 
 /** These name what any column is about ("Session title", "Duration in minutes"), so they may be left off. */
 const QUALIFIERS =
-  /\b(event|session|activity|item|talk|cue|name|planned|scheduled|local|approx|est|at|in|minutes?|mins?|hours|hrs)\b/g;
+  /\b(event|session|activity|item|talk|cue|show|set|slot|segment|performance|name|planned|scheduled|expected|estimated|local|approx|est|prevue?|prevista|geplanter?|at|in|minutes?|mins?|hours|hrs)\b/g;
 
 const MEANINGS = new Map<string, { field: Field; rank: number }[]>();
 for (const field of FIELDS) {
