@@ -38,11 +38,12 @@ function fieldValue(name: string, value: unknown): unknown {
 
 /** Phones percent-encode the name, and browsers its quotes. */
 function fileName(sent: string): string {
-  let name = sent;
+  let name: string;
   try {
     name = decodeURIComponent(sent);
   } catch {
     // A real percent sign, as in "50% deposit.pdf".
+    name = sent.replaceAll('%22', '"');
   }
   return (
     name
