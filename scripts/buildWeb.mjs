@@ -33,6 +33,7 @@ async function writeServiceWorker() {
     maximumFileSizeToCacheInBytes: 16 * 1024 * 1024,
     navigateFallback: '/index.html',
     navigateFallbackDenylist: [/^\/api\//],
+    importScripts: ['/notification-click.js'],
     clientsClaim: true,
     inlineWorkboxRuntime: true,
     sourcemap: false,
