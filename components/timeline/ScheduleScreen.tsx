@@ -1,6 +1,7 @@
 import { mdiAccountClockOutline } from '@mdi/js';
 import { useMemo } from 'react';
-import { useMe, useRecords } from '../../hooks/useBook';
+import { useMe } from '../../hooks/useBook';
+import { useTasks } from '../../hooks/useTasks';
 import { useTimeline } from '../../hooks/useTimeline';
 import { scheduleOf } from '../../utils/timeline/schedule';
 import { useGo } from '../shell/useGo';
@@ -14,7 +15,7 @@ import { useKeepAwakeAction } from './useKeepAwakeAction';
 export function ScheduleScreen() {
   const { userId } = useMe();
   const { moments } = useTimeline();
-  const tasks = useRecords('tasks');
+  const tasks = useTasks();
   const go = useGo();
   const keepAwake = useKeepAwakeAction();
   const mine = useMemo(() => scheduleOf(userId, moments, tasks), [userId, moments, tasks]);

@@ -1,3 +1,5 @@
+import { Refusal } from '../../utils/model/errors';
+import { lockOwnUser, lockUser } from '../accounts/users';
 import { inChunks } from '../database/inChunks';
 import type { Database } from '../database/openDatabase';
 import type { Db } from '../database/tables';
@@ -7,13 +9,14 @@ import type { Entry } from './EventBook';
 /** Raises the revision only from the one that the draft was made on. This is what orders all writers. */
 async function claimRevision(trx: Db, draft: Draft): Promise<boolean> {
   const { ownerId, inviteCode } = draft.event;
-  const row = { revision: draft.revision, ownerId, inviteCode };
+  const row = { revision: draft.revision, inviteCode };
   // Not `draft.base.revision`: the cached book moves on whenever this process hears of another's write.
   const from = draft.revision - 1;
   if (from === 0) {
+    await lockOwnUser(trx, ownerId);
     await trx
       .insertInto('events')
-      .values({ id: draft.eventId, epoch: draft.base.epoch, ...row })
+      .values({ id: draft.eventId, epoch: draft.base.epoch, ownerId, ...row })
       .execute();
     return true;
   }
@@ -23,7 +26,17 @@ async function claimRevision(trx: Db, draft: Draft): Promise<boolean> {
     .where('id', '=', draft.eventId)
     .where('revision', '=', from)
     .executeTakeFirst();
-  return numUpdatedRows === 1n;
+  if (numUpdatedRows === 0n) return false;
+  const changesOwner = draft.changesOf('event').some(({ before }) => before?.ownerId !== ownerId);
+  if (changesOwner) await handOver(trx, draft.eventId, ownerId);
+  return true;
+}
+
+/** A deleted account is a member until its job has reached this event. Events are locked before accounts. */
+async function handOver(trx: Db, eventId: string, ownerId: string): Promise<void> {
+  if (!(await lockUser(trx, ownerId)))
+    throw new Refusal('not_found', 'This person is no longer in the event');
+  await trx.updateTable('events').set({ ownerId }).where('id', '=', eventId).execute();
 }
 
 async function saveRecords(trx: Db, eventId: string, entries: Entry[]): Promise<void> {
