@@ -1,8 +1,10 @@
 import { createContext, useContext } from 'react';
+import { Platform } from 'react-native';
 import { MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
 import { mix, standingOut } from '../../utils/colour';
 
-export const FONT = 'Inter';
+/** The web build carries only Inter's Latin letters, and a browser would draw other scripts in a serif. */
+export const FONT = Platform.OS === 'web' ? 'Inter, system-ui, sans-serif' : 'Inter';
 export const RADIUS = { tag: 8, control: 12, card: 16 };
 export const TARGET = 48;
 export const BIG_TARGET = 56;
