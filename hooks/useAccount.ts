@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 import { changePassword, changeProfile, reloadAccount, setPhoto } from '../lib/account/account';
 import { choosePhoto } from '../lib/account/choosePhoto';
 import { notify } from '../lib/notices';
+import { loadOutbox, outboxStore } from '../lib/outbox/outbox';
 import { on } from '../lib/signals';
 import { passwordChangeSchema, profileSchema } from '../utils/model/accountSchemas';
 import { messageOf } from '../utils/model/errors';
@@ -19,6 +20,13 @@ export function useFreshAccount(): void {
     reload();
     return on('woke', reload);
   }, []);
+}
+
+/** What a sign-out would lose. Read from storage, since another tab may have added to it. */
+export async function countUnsent(): Promise<number> {
+  // Storage that cannot be read must not keep anyone signed in.
+  await loadOutbox().catch(() => undefined);
+  return outboxStore.getState().items.length;
 }
 
 export async function replacePhoto(): Promise<void> {

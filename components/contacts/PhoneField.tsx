@@ -47,6 +47,6 @@ export function PhoneField({ label, value, onChange, error, onCountryChosen }: P
 
 const styles = StyleSheet.create({
   pair: { alignItems: 'flex-start' },
-  country: { flexGrow: 1, flexBasis: 150 },
+  country: { flexGrow: 1, flexBasis: 210 },
   number: { flexGrow: 1, flexBasis: 175 },
 });

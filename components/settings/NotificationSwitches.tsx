@@ -1,8 +1,9 @@
 import { useNotificationChoices } from '../../hooks/useAccount';
 import { useOnline } from '../../hooks/useSession';
 import type { User } from '../../utils/model/people';
+import { DeviceNotifications } from '../reminders/DeviceNotifications';
 import { SwitchRow } from '../ui/choices';
-import { Card } from '../ui/layout';
+import { Card, Divider } from '../ui/layout';
 
 const KINDS = [
   { kind: 'reminders', label: 'Reminders', detail: 'Before key moments, and those you switched on' },
@@ -25,6 +26,8 @@ export function NotificationSwitches({ user }: { user: User }) {
           disabled={!online}
         />
       ))}
+      <Divider />
+      <DeviceNotifications />
     </Card>
   );
 }

@@ -1,6 +1,6 @@
 import { mdiLogout } from '@mdi/js';
+import { countUnsent } from '../../hooks/useAccount';
 import { useAction } from '../../hooks/useAction';
-import { useUnsentCount } from '../../hooks/useOutbox';
 import { signOut, useOnline } from '../../hooks/useSession';
 import { count } from '../../utils/words';
 import { Icon } from '../ui/Icon';
@@ -22,11 +22,12 @@ function warning(unsent: number, online: boolean): Pick<Question, 'title' | 'tex
 }
 
 export function SignOutRow() {
-  const question = warning(useUnsentCount(), useOnline());
+  const online = useOnline();
   const { confirm, dialog } = useConfirm();
   const leaving = useAction(signOut);
 
   async function leave(): Promise<void> {
+    const question = warning(await countUnsent(), online);
     const answers = { confirm: 'Sign out anyway', cancel: 'Stay signed in', danger: true };
     if (!question || (await confirm({ ...question, ...answers }))) await leaving.run();
   }
