@@ -1,0 +1,24 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useLayout } from '../../hooks/useLayout';
+import { Column } from '../ui/layout';
+
+/** Side by side in landscape, the map above the list in portrait. Turning the device remounts neither. */
+export function ListAndMap({ map, children }: { map: ReactNode; children: ReactNode }) {
+  const { width, height } = useWindowDimensions();
+  const isWide = useLayout() === 'sidebar' || width > height;
+  return (
+    <Column fill gap={12} style={isWide && styles.wide}>
+      {map ? <View style={styles.map}>{map}</View> : null}
+      <Column gap={12} style={styles.list}>
+        {children}
+      </Column>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  wide: { flexDirection: 'row-reverse' },
+  map: { flex: 5, minWidth: 0, minHeight: 0 },
+  list: { flex: 4, minWidth: 0, minHeight: 0 },
+});

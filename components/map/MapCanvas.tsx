@@ -1,0 +1,99 @@
+import Constants from 'expo-constants';
+import { useEffect, useRef, useState } from 'react';
+import { Platform, StyleSheet } from 'react-native';
+import MapView, { Marker, type Region } from 'react-native-maps';
+import type { Bounds } from '../../utils/places/bounds';
+import { usePalette } from '../ui/theme';
+import { layerOf, PIN_SHAPES, spokenName, type CanvasProps, type Pin } from './mapTypes';
+import { PinMark } from './PinMark';
+
+/** Google's map ends the whole app when it is mounted without a key. */
+export const canDrawMap = (): boolean =>
+  Platform.OS !== 'android' || Constants.expoConfig?.extra?.hasGoogleMapsKey === true;
+
+const TIME_TO_DRAW = 500;
+
+const regionOf = ({ minLat, maxLat, minLng, maxLng }: Bounds): Region => ({
+  latitude: (minLat + maxLat) / 2,
+  longitude: (minLng + maxLng) / 2,
+  latitudeDelta: maxLat - minLat,
+  longitudeDelta: maxLng - minLng,
+});
+
+function PinMarker({ pin, onPress }: { pin: Pin; onPress?(id: string): void }) {
+  const { id, lat, lng, ...mark } = pin;
+  const { height, tip } = PIN_SHAPES[pin.kind];
+  // Android takes a picture of a tracked marker on every frame, so it is tracked only just after a change.
+  const look = JSON.stringify([mark, usePalette().accent]);
+  const [drawn, setDrawn] = useState<string>();
+  useEffect(() => {
+    const timer = setTimeout(() => setDrawn(look), TIME_TO_DRAW);
+    return () => clearTimeout(timer);
+  }, [look]);
+
+  return (
+    <Marker
+      coordinate={{ latitude: lat, longitude: lng }}
+      anchor={{ x: 0.5, y: tip / height }}
+      centerOffset={{ x: 0, y: height / 2 - tip }}
+      zIndex={layerOf(pin)}
+      tracksViewChanges={drawn !== look}
+      accessibilityLabel={spokenName(pin)}
+      stopPropagation
+      onPress={() => onPress?.(id)}
+    >
+      <PinMark {...mark} />
+    </Marker>
+  );
+}
+
+export function MapCanvas({
+  label,
+  pins,
+  initialBounds,
+  onReady,
+  onGesture,
+  onPinPress,
+  onPlace,
+}: CanvasProps) {
+  const map = useRef<MapView>(null);
+  const [initialRegion] = useState(() => regionOf(initialBounds));
+  const shown = useRef(initialRegion);
+  const { isDark } = usePalette();
+
+  const show = (bounds: Bounds) => map.current?.animateToRegion(regionOf(bounds), 0);
+  const zoomBy = (steps: number) =>
+    map.current?.animateToRegion(
+      {
+        ...shown.current,
+        latitudeDelta: Math.min(shown.current.latitudeDelta / 2 ** steps, 120),
+        longitudeDelta: Math.min(shown.current.longitudeDelta / 2 ** steps, 300),
+      },
+      0,
+    );
+
+  return (
+    <MapView
+      ref={map}
+      accessibilityLabel={label}
+      style={StyleSheet.absoluteFill}
+      initialRegion={initialRegion}
+      userInterfaceStyle={isDark ? 'dark' : 'light'}
+      rotateEnabled={false}
+      pitchEnabled={false}
+      toolbarEnabled={false}
+      moveOnMarkerPress={false}
+      onMapReady={() => onReady({ show, zoomBy })}
+      onRegionChangeComplete={(region) => (shown.current = region)}
+      onTouchMove={onGesture}
+      onPanDrag={onGesture}
+      onPress={({ nativeEvent: { coordinate } }) =>
+        onPlace?.({ lat: coordinate.latitude, lng: coordinate.longitude })
+      }
+    >
+      {pins.map((pin) => (
+        <PinMarker key={pin.id} pin={pin} onPress={onPinPress} />
+      ))}
+    </MapView>
+  );
+}

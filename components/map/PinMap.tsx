@@ -1,0 +1,70 @@
+import { mdiFitToScreenOutline, mdiMinus, mdiPlus } from '@mdi/js';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { boundsAround } from '../../utils/places/bounds';
+import type { Point } from '../../utils/places/point';
+import { IconButton } from '../ui/Button';
+import { Card, Column } from '../ui/layout';
+import { usePalette } from '../ui/theme';
+import { canDrawMap, MapCanvas } from './MapCanvas';
+import type { Camera, CanvasProps } from './mapTypes';
+
+export { canDrawMap };
+
+interface Props extends Pick<CanvasProps, 'label' | 'pins' | 'onPinPress' | 'onPlace'> {
+  /** What to keep in view, if not every pin. The map follows it until the person moves the map themselves. */
+  focus?: readonly Point[];
+  /** Each new value moves the map to its focus, even after the person has moved it. */
+  refocus?: unknown;
+  /** "Show all" was pressed. */
+  onShowAll?(): void;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** The one map, for venues and for the team. It draws nothing where `canDrawMap` is false. */
+export function PinMap({ focus, refocus, onShowAll, style, ...canvas }: Props) {
+  const { inset } = usePalette();
+  const [camera, setCamera] = useState<Camera>();
+  const isFollowing = useRef(true);
+  const bounds = boundsAround(focus ?? canvas.pins);
+  // To about 100 m, so that the map does not twitch with every step that someone takes.
+  const roughly = Object.values(bounds)
+    .map((degrees: number) => degrees.toFixed(3))
+    .join();
+
+  const follow = useEffectEvent(() => void (isFollowing.current && camera?.show(bounds)));
+  useEffect(() => {
+    if (refocus !== undefined) isFollowing.current = true;
+    follow();
+  }, [refocus]);
+  useEffect(() => follow(), [camera, roughly]);
+  if (!canDrawMap()) return null;
+
+  const letGo = () => void (isFollowing.current = false);
+  const zoom = (steps: number) => () => {
+    letGo();
+    camera?.zoomBy(steps);
+  };
+  function showAll(): void {
+    isFollowing.current = true;
+    camera?.show(boundsAround(canvas.pins));
+    onShowAll?.();
+  }
+
+  return (
+    <Card style={[{ backgroundColor: inset }, style]}>
+      <MapCanvas {...canvas} initialBounds={bounds} onReady={setCamera} onGesture={letGo} />
+      {camera && (
+        <Column gap={6} style={styles.buttons}>
+          <IconButton kind="secondary" label="Zoom in" icon={mdiPlus} onPress={zoom(1)} />
+          <IconButton kind="secondary" label="Zoom out" icon={mdiMinus} onPress={zoom(-1)} />
+          {canvas.pins.length > 0 && (
+            <IconButton kind="secondary" label="Show all" icon={mdiFitToScreenOutline} onPress={showAll} />
+          )}
+        </Column>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ buttons: { position: 'absolute', top: 10, right: 10 } });

@@ -1,0 +1,101 @@
+import { mdiClockAlertOutline, mdiNavigationVariantOutline } from '@mdi/js';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { useOnline } from '../../hooks/useSession';
+import type { Teammate } from '../../hooks/useTeamMap';
+import { useVenues } from '../../hooks/useVenues';
+import { ROLE_LABELS } from '../../utils/model/people';
+import { formatAge, whereabouts } from '../../utils/places/describePosition';
+import { formatPoint } from '../../utils/places/point';
+import { dotted, matcher } from '../../utils/words';
+import { Avatar } from '../ui/Avatar';
+import { IconButton } from '../ui/Button';
+import { GroupedList } from '../ui/GroupedList';
+import { Column } from '../ui/layout';
+import { Row } from '../ui/Row';
+import { SearchField } from '../ui/SearchField';
+import { Tag } from '../ui/Tag';
+import { Text } from '../ui/Text';
+import { useNavigate } from '../venues/useNavigate';
+
+/** A shorter list is quicker to read than to search. */
+const SEARCH_FROM = 6;
+
+interface Props {
+  teammates: Teammate[];
+  isKnown: boolean;
+  chosenId: string | undefined;
+  /** Undefined where there is no map. Each row then opens its position in a navigation app. */
+  onChoose?(id: string): void;
+}
+
+function Nobody({ title, text }: { title: string; text?: string }) {
+  return (
+    <Column gap={4} style={styles.nobody}>
+      <Text kind="strong" role="heading" aria-level={2}>
+        {title}
+      </Text>
+      {text ? <Text tone="muted">{text}</Text> : null}
+    </Column>
+  );
+}
+
+export function TeamList({ teammates, isKnown, chosenId, onChoose }: Props) {
+  const { placed } = useVenues();
+  const online = useOnline();
+  const { navigate, menu } = useNavigate();
+  const [query, setQuery] = useState('');
+  const matches = matcher(query);
+
+  function nobody() {
+    if (teammates.length > 0)
+      return <Nobody title="No match" text="Only those who are sharing are listed." />;
+    if (isKnown)
+      return <Nobody title="Nobody is sharing yet" text="People appear here when they switch it on." />;
+    if (online) return <Nobody title="Looking for the team…" />;
+    return <Nobody title="Positions need a connection" text="They are never stored on this device." />;
+  }
+
+  function row(teammate: Teammate) {
+    const { id, member, age, isStale, lat, lng } = teammate;
+    const name = member.displayName;
+    return (
+      <Row
+        title={name}
+        tone={isStale ? 'muted' : 'text'}
+        detail={dotted(ROLE_LABELS[member.role], formatAge(age), whereabouts(teammate, placed))}
+        leading={<Avatar person={member} />}
+        tags={isStale && <Tag icon={mdiClockAlertOutline} label="Stale" />}
+        highlighted={id === chosenId}
+        onPress={onChoose && (() => onChoose(id))}
+        after={
+          !onChoose && (
+            <IconButton
+              big
+              kind="tinted"
+              icon={mdiNavigationVariantOutline}
+              label={`Navigate to ${name}`}
+              onPress={() => navigate({ name, address: formatPoint(teammate), lat, lng })}
+            />
+          )
+        }
+      />
+    );
+  }
+
+  return (
+    <>
+      {(teammates.length >= SEARCH_FROM || query !== '') && (
+        <SearchField label="Find a person" value={query} onChange={setQuery} />
+      )}
+      <GroupedList
+        entries={teammates.filter(({ member }) => matches(member.displayName, ROLE_LABELS[member.role]))}
+        renderRow={row}
+        ListEmptyComponent={nobody()}
+      />
+      {menu}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ nobody: { padding: 18 } });

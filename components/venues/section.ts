@@ -1,0 +1,11 @@
+import type { SectionModule } from '../shell/SectionModule';
+import { ReorderSheet } from './ReorderSheet';
+import { VenueEditor } from './VenueEditor';
+import { VenueSheet } from './VenueSheet';
+import { VenuesScreen } from './VenuesScreen';
+
+export const venuesSection: SectionModule = {
+  Screen: VenuesScreen,
+  sheets: { venue: VenueSheet },
+  editorSheets: { edit: VenueEditor, reorder: ReorderSheet },
+};

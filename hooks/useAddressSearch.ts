@@ -1,0 +1,33 @@
+import { useEffect, useMemo, useState } from 'react';
+import { createAddressSearch, throughServer, type SearchState } from '../lib/places/addressSearch';
+import { deviceGeocoder } from '../lib/places/deviceGeocoder';
+import { useEventId } from './useBook';
+import { usePreference } from './usePreference';
+
+const SHORTEST = 3;
+
+/** Radar searches as one types. The device's geocoder waits to be asked, since it may ask for a permission. */
+export function useAddressSearch() {
+  const eventId = useEventId();
+  const searchesAsYouType = usePreference('serverInfo')?.searchesAddresses ?? false;
+  const [state, setState] = useState<SearchState>({ step: 'idle' });
+  const search = useMemo(() => {
+    const lookup = searchesAsYouType ? throughServer(eventId) : deviceGeocoder;
+    return lookup && createAddressSearch(lookup, setState);
+  }, [eventId, searchesAsYouType]);
+  useEffect(() => search?.cancel, [search]);
+
+  return {
+    state,
+    searchesAsYouType,
+    typed(address: string): void {
+      if (searchesAsYouType && address.trim().length >= SHORTEST) search?.afterPause(address.trim());
+      else search?.cancel();
+    },
+    /** Undefined where there is nothing to search with. */
+    find: search && ((address: string) => search.now(address.trim())),
+    dismiss: () => search?.cancel(),
+  };
+}
+
+export type AddressSearch = ReturnType<typeof useAddressSearch>;
