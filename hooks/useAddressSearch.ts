@@ -1,20 +1,22 @@
 import { useEffect, useMemo, useState } from 'react';
-import { createAddressSearch, throughServer, type SearchState } from '../lib/places/addressSearch';
+import { createAddressSearch, type Lookup, type SearchState } from '../lib/places/addressSearch';
 import { deviceGeocoder } from '../lib/places/deviceGeocoder';
-import { useEventId } from './useBook';
+import { useEventRequest } from './useEventRequest';
 import { usePreference } from './usePreference';
 
 const SHORTEST = 3;
 
 /** Radar searches as one types. The device's geocoder waits to be asked, since it may ask for a permission. */
 export function useAddressSearch() {
-  const eventId = useEventId();
+  const send = useEventRequest();
   const searchesAsYouType = usePreference('serverInfo')?.searchesAddresses ?? false;
   const [state, setState] = useState<SearchState>({ step: 'idle' });
   const search = useMemo(() => {
-    const lookup = searchesAsYouType ? throughServer(eventId) : deviceGeocoder;
+    const radar: Lookup = (address, signal) =>
+      send('GET', '/addresses', undefined, { params: { address }, signal });
+    const lookup = searchesAsYouType ? radar : deviceGeocoder;
     return lookup && createAddressSearch(lookup, setState);
-  }, [eventId, searchesAsYouType]);
+  }, [send, searchesAsYouType]);
   useEffect(() => search?.cancel, [search]);
 
   return {

@@ -54,6 +54,18 @@ describe('address search', () => {
   });
 });
 
+test('a new address drops the old pin, unless the change names the pin too', async () => {
+  const { owner, path } = await newEvent(server.url);
+  const pin = { lat: 48.8584, lng: 2.2945 };
+  let venue = await owner.post(`${path}/venues`, { name: 'Hall', address: 'Paris', ...pin });
+  const change = async (fields) =>
+    (venue = await owner.patch(`${path}/venues/${venue.id}`, { ...fields, updatedAt: venue.updatedAt }));
+  expect(await change({ name: 'Great hall' })).toMatchObject(pin);
+  expect(await change({ address: ' Paris ' })).toMatchObject(pin);
+  expect(await change({ address: 'Paris 7e', ...pin })).toMatchObject(pin);
+  expect(await change({ address: 'Lyon' })).toMatchObject({ lat: null, lng: null });
+});
+
 describe('order', () => {
   async function threeVenues() {
     const { owner, path } = await newEvent(server.url);

@@ -1,6 +1,5 @@
 import { mdiImageOffOutline } from '@mdi/js';
 import * as L from 'leaflet';
-import 'leaflet/dist/leaflet.css';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { createPortal } from 'react-dom';
 import { StyleSheet, View } from 'react-native';

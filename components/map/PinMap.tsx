@@ -22,7 +22,7 @@ interface Props extends Pick<CanvasProps, 'label' | 'pins' | 'onPinPress' | 'onP
 }
 
 /** The one map, for venues and for the team. It draws nothing where `canDrawMap` is false. */
-export function PinMap({ focus, refocus, onShowAll, style, ...canvas }: Props) {
+export function PinMap({ focus, refocus, onShowAll, onPlace, style, ...canvas }: Props) {
   const { inset } = usePalette();
   const [camera, setCamera] = useState<Camera>();
   const isFollowing = useRef(true);
@@ -41,10 +41,14 @@ export function PinMap({ focus, refocus, onShowAll, style, ...canvas }: Props) {
   if (!canDrawMap()) return null;
 
   const letGo = () => void (isFollowing.current = false);
-  const zoom = (steps: number) => () => {
+  function zoom(steps: number): void {
     letGo();
     camera?.zoomBy(steps);
-  };
+  }
+  function place(point: Point): void {
+    letGo();
+    onPlace?.(point);
+  }
   function showAll(): void {
     isFollowing.current = true;
     camera?.show(boundsAround(canvas.pins));
@@ -53,11 +57,17 @@ export function PinMap({ focus, refocus, onShowAll, style, ...canvas }: Props) {
 
   return (
     <Card style={[{ backgroundColor: inset }, style]}>
-      <MapCanvas {...canvas} initialBounds={bounds} onReady={setCamera} onGesture={letGo} />
+      <MapCanvas
+        {...canvas}
+        initialBounds={bounds}
+        onReady={setCamera}
+        onGesture={letGo}
+        onPlace={onPlace && place}
+      />
       {camera && (
         <Column gap={6} style={styles.buttons}>
-          <IconButton kind="secondary" label="Zoom in" icon={mdiPlus} onPress={zoom(1)} />
-          <IconButton kind="secondary" label="Zoom out" icon={mdiMinus} onPress={zoom(-1)} />
+          <IconButton kind="secondary" label="Zoom in" icon={mdiPlus} onPress={() => zoom(1)} />
+          <IconButton kind="secondary" label="Zoom out" icon={mdiMinus} onPress={() => zoom(-1)} />
           {canvas.pins.length > 0 && (
             <IconButton kind="secondary" label="Show all" icon={mdiFitToScreenOutline} onPress={showAll} />
           )}

@@ -12,16 +12,14 @@ const MOST_LABELS = 25;
 const MOST_VENUES = 300;
 
 export const venuePins = (venues: readonly (Venue & Point)[]): Pin[] =>
-  venues
-    .slice(0, MOST_VENUES)
-    .map(({ id, name, lat, lng }) => ({
-      id,
-      kind: 'venue',
-      name,
-      lat,
-      lng,
-      isSmall: venues.length > MOST_LABELS,
-    }));
+  venues.slice(0, MOST_VENUES).map(({ id, name, lat, lng }) => ({
+    id,
+    kind: 'venue',
+    name,
+    lat,
+    lng,
+    isSmall: venues.length > MOST_LABELS,
+  }));
 
 export const teamPins = (teammates: readonly Teammate[], chosenId: string | undefined): Pin[] =>
   teammates.map(({ id, member, lat, lng, age, isStale }) => ({

@@ -1,7 +1,6 @@
 import debounce from 'lodash.debounce';
 import { messageOf } from '../../utils/model/errors';
 import type { AddressMatch } from '../../utils/places/addressMatch';
-import { eventRequest } from '../book/eventRequest';
 
 const PAUSE_IN_TYPING = 400;
 
@@ -11,11 +10,6 @@ export type SearchState =
   | { step: 'idle' | 'searching' }
   | { step: 'found'; matches: AddressMatch[] }
   | { step: 'failed'; reason: string };
-
-export const throughServer =
-  (eventId: string): Lookup =>
-  (address, signal) =>
-    eventRequest(eventId, 'GET', '/addresses', undefined, { params: { address }, signal });
 
 /** Reports only on the latest address: whatever an earlier one answers later is dropped. */
 export function createAddressSearch(lookup: Lookup, report: (state: SearchState) => void) {

@@ -1,0 +1,264 @@
+import { DAY, HOUR, MINUTE, SECOND } from '../../utils/time/days';
+import { eventually, newEvent } from '../support/client';
+import { newDisk, startApp } from '../support/device';
+import { serverForTests } from '../support/server';
+import { underWay } from '../support/underWay';
+
+const server = serverForTests({ RATE_LIMIT: 'off' });
+const HERE = { lat: 48.858401, lng: 2.294501, accuracyM: 8 };
+const THERE = { ...HERE, lat: 48.868401 };
+
+const running = [];
+afterEach(async () => {
+  jest.restoreAllMocks();
+  await Promise.all(running.splice(0).map((app) => app.kill()));
+});
+
+/** The app on a device whose location receiver is `gps`. */
+async function phone(disk = newDisk()) {
+  const gps = { listener: null, refreshes: 0, obstacle: null };
+  const locator = {
+    askPermission: async () => gps.obstacle,
+    watch: async (listener) => void (gps.listener = listener),
+    refresh: () => gps.refreshes++,
+    unwatch: async () => void (gps.listener = null),
+  };
+  const app = await startApp(server.url, disk, (load) => {
+    jest.doMock('../../lib/location/locator', () => ({ locator }));
+    load('location/service');
+  });
+  running.push(app);
+  return { ...app, ...app.load('location/sharing'), ...app.load('location/pins'), gps };
+}
+
+async function onSite() {
+  const world = await newEvent(server.url, underWay());
+  const ben = await world.addMember('Ben');
+  const app = await phone();
+  await app.signInAs(ben);
+  const positions = () => world.owner.get(`${world.path}/locations`);
+  return { ...world, ben, app, positions };
+}
+
+async function sharing() {
+  const world = await onSite();
+  await world.app.startSharing(world.event.id);
+  await world.app.gps.listener.found(HERE);
+  return world;
+}
+
+const realNow = Date.now;
+/** Moves every clock in this process, the server's too. */
+const later = (ms) => jest.spyOn(Date, 'now').mockImplementation(() => realNow() + ms);
+const expectNone = (positions) => eventually(async () => expect(await positions()).toEqual([]));
+const expectStopped = (app) =>
+  eventually(() => expect([app.gps.listener, app.sharingStore.getState().eventId]).toEqual([null, null]));
+
+test('nothing is collected before the opt-in, nor after a refused permission', async () => {
+  const { app, event } = await onSite();
+  app.gps.obstacle = 'denied';
+  await app.startSharing(event.id);
+  expect(app.gps.listener).toBeNull();
+  expect(app.sharingStore.getState()).toMatchObject({ eventId: null, obstacle: 'denied' });
+});
+
+test('sends at once, then by distance or by the minute', async () => {
+  const { app, event, positions } = await onSite();
+  const start = Date.now();
+  const foundAt = async (seconds, position) => {
+    jest.spyOn(Date, 'now').mockReturnValue(start + seconds * SECOND);
+    await app.gps.listener.found(position);
+    const [{ at, lat }] = await positions();
+    return [(Date.parse(at) - start) / SECOND, lat];
+  };
+  await app.startSharing(event.id);
+  expect(await foundAt(0, HERE)).toEqual([0, HERE.lat]);
+  expect(await foundAt(9, THERE)).toEqual([0, HERE.lat]);
+  expect(await foundAt(10, THERE)).toEqual([10, THERE.lat]);
+  expect(await foundAt(69, THERE)).toEqual([10, THERE.lat]);
+  expect(await foundAt(70, THERE)).toEqual([70, THERE.lat]);
+});
+
+test('a position that could not be sent is neither stored nor sent later as new', async () => {
+  const { app, positions } = await sharing();
+  await app.setNetwork(false);
+  later(MINUTE);
+  await app.gps.listener.found(THERE);
+  later(10 * MINUTE);
+  await app.setNetwork(true);
+  await eventually(() => expect(app.gps.refreshes).toBeGreaterThan(0), 30_000);
+  expect(await positions()).toMatchObject([HERE]);
+  expect(JSON.stringify(app.disk.writes)).not.toMatch(/48\.8\d8401/);
+});
+
+test('a position held up on the network brings no pin back after the stop', async () => {
+  const { app, positions } = await sharing();
+  let release;
+  app.axios.interceptors.request.use((config) =>
+    config.method === 'put' ? new Promise((go) => (release = () => go(config))) : config,
+  );
+  later(MINUTE);
+  const sending = app.gps.listener.found(THERE);
+  await eventually(() => expect(release).toBeDefined());
+  await app.stopSharing();
+  await expectNone(positions);
+  release();
+  await sending;
+  expect(await positions()).toEqual([]);
+  expect(app.noticeStore.getState().queue).toEqual([]);
+});
+
+test('a stop made offline outlasts a restart', async () => {
+  const { app, positions } = await sharing();
+  await app.setNetwork(false);
+  await app.stopSharing();
+  await app.kill();
+  expect(await positions()).toHaveLength(1);
+  const again = await phone(app.disk);
+  await expectNone(positions);
+  expect(await again.resumeSharing()).toBe(false);
+});
+
+test('starting again cancels a queued stop', async () => {
+  const { app, event, positions } = await sharing();
+  await app.setNetwork(false);
+  await app.stopSharing();
+  await app.startSharing(event.id);
+  expect(app.outboxStore.getState().items).toEqual([]);
+  await app.setNetwork(true);
+  await app.gps.listener.found(THERE);
+  expect(await positions()).toMatchObject([THERE]);
+});
+
+test('sharing carries on after a restart', async () => {
+  const { app, positions } = await sharing();
+  await app.kill();
+  const again = await phone(app.disk);
+  await eventually(() => again.gps.listener.found(THERE));
+  expect(await positions()).toMatchObject([THERE]);
+});
+
+test('sharing with another event takes the pin off the first', async () => {
+  const { app, ben, positions } = await sharing();
+  const other = await ben.post('/api/events', {
+    name: 'Other',
+    timeZone: 'UTC',
+    color: '#123456',
+    ...underWay(),
+  });
+  await app.syncNow();
+  await app.startSharing(other.id);
+  await app.gps.listener.found(THERE);
+  expect(await ben.get(`/api/events/${other.id}/locations`)).toMatchObject([THERE]);
+  await expectNone(positions);
+});
+
+test('signing out takes the pin away first', async () => {
+  const { app, positions } = await sharing();
+  await app.signOut();
+  await expectStopped(app);
+  await expectNone(positions);
+});
+
+test('after the server ends the sign-in, signing in again removes the pin and does not share', async () => {
+  const { app, ben, positions } = await sharing();
+  await app.load('api/request').request('POST', '/api/auth/sign-out', {});
+  await app.syncNow().catch(() => {});
+  await expectStopped(app);
+  await eventually(() => expect(app.disk.token).toBeNull());
+  await app.signInAs(ben);
+  await expectNone(positions);
+  expect(app.gps.listener).toBeNull();
+});
+
+test('a full disk keeps nobody on the map', async () => {
+  const { app, positions } = await sharing();
+  app.disk.isFull = true;
+  await app.stopSharing().catch(() => {});
+  await expectStopped(app);
+  await expectNone(positions);
+});
+
+test.each([
+  ['the flag is lost', ({ setMember, ben }) => setMember(ben, { onMap: false })],
+  ['the member is removed', ({ owner, path, ben }) => owner.delete(`${path}/members/${ben.memberId}`)],
+])('the device stops, says so and forgets the pins when %s', async (_name, happen) => {
+  const world = await sharing();
+  const { app, event } = world;
+  await app.refreshPins(event.id);
+  expect(app.holdsPins(event.id)).toBe(true);
+  await happen(world);
+  await expectStopped(app);
+  expect(app.holdsPins(event.id)).toBe(false);
+  expect(app.noticeStore.getState().queue[0].text).toMatch(/^Location sharing stopped/);
+  await eventually(() => expect(app.outboxStore.getState().items).toEqual([]));
+});
+
+test('the device stops by itself at the end of the window, offline too', async () => {
+  const { app } = await sharing();
+  await app.setNetwork(false);
+  later(2 * DAY + MINUTE);
+  await app.gps.listener.found(THERE);
+  await expectStopped(app);
+});
+
+test('a withdrawn permission ends the sharing and removes the pin', async () => {
+  const { app, positions } = await sharing();
+  await app.gps.listener.blocked('denied');
+  await expectStopped(app);
+  await expectNone(positions);
+});
+
+describe("other people's pins", () => {
+  async function watching() {
+    const world = await onSite();
+    const { app, owner, path, event } = world;
+    const route = `${path}/locations/${owner.id}`;
+    const shown = () => app.pinStore.getState().events[event.id]?.[owner.id];
+    return { ...world, route, shown };
+  }
+
+  test.each([3 * HOUR, -3 * HOUR])('have their true age with the clocks %d ms apart', async (apart) => {
+    const { app, owner, event, route, shown } = await watching();
+    server.clock.ahead = apart;
+    await owner.put(route, HERE);
+    server.clock.ahead += 20 * MINUTE;
+    await eventually(async () => {
+      await app.refreshPins(event.id);
+      expect(Math.round((Date.now() - shown().seenAt) / (10 * MINUTE))).toBe(2);
+    });
+
+    await owner.put(route, THERE);
+    await eventually(() => expect(shown()).toMatchObject(THERE));
+    expect(Math.abs(Date.now() - shown().seenAt)).toBeLessThan(5 * MINUTE);
+    expect(JSON.stringify(app.disk.writes)).not.toMatch(/48\.8\d8401/);
+  });
+
+  test('do not come back with a list that a stop overtook', async () => {
+    const { app, owner, event, route, shown } = await watching();
+    await owner.put(route, HERE);
+    const frames = [];
+    app.on('frame', (frame) => frames.push(frame));
+    app.axios.interceptors.response.use(async (reply) => {
+      if (!reply.config.url.endsWith('/locations')) return reply;
+      await eventually(async () => {
+        await owner.delete(route);
+        expect(frames).toContainEqual(expect.objectContaining({ ping: null }));
+      });
+      return reply;
+    });
+    await app.refreshPins(event.id);
+    expect([app.holdsPins(event.id), shown()]).toEqual([true, undefined]);
+  });
+
+  test('that went while the device was offline go when it returns', async () => {
+    const { app, owner, event, route, shown } = await watching();
+    await owner.put(route, HERE);
+    await app.refreshPins(event.id);
+    await app.setNetwork(false);
+    await owner.delete(route);
+    expect(shown()).toMatchObject(HERE);
+    await app.setNetwork(true);
+    await eventually(() => expect(shown()).toBeUndefined());
+  });
+});
