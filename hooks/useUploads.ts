@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import { create } from 'zustand';
 import {
   dropUploads,
@@ -59,6 +59,8 @@ export function useUploadForm(folderId: string | null) {
   const eventId = useEventId();
   const [files, setFiles] = useState(pickedStore.getState().files);
   useEffect(() => pickedStore.setState({ files: [] }), []);
+  // The sheet can be pressed again while it fades out.
+  const hasStarted = useRef(false);
   const draft = useDraft<Destination>(destinationSchema, { folderId, ...TEAM_ONLY });
   const picked = useMemo(() => files.map((file) => ({ file, refusal: refusalOf(file) })), [files]);
   const accepted = picked.filter(({ refusal }) => !refusal).map(({ file }) => file);
@@ -74,7 +76,8 @@ export function useUploadForm(folderId: string | null) {
     leaveOut: (file: PickedFile) => setFiles(files.filter((other) => other !== file)),
     async save(destination: Destination) {
       if (accepted.length === 0) throw new Refusal('invalid', 'Choose a file that can be uploaded.');
-      void startUploads(eventId, accepted, destination);
+      if (!hasStarted.current) void startUploads(eventId, accepted, destination);
+      hasStarted.current = true;
     },
   };
 }

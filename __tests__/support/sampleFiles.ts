@@ -11,27 +11,34 @@ const MINCHO = `<< /Type /Font /Subtype /Type0 /BaseFont /HeiseiMin-W3 /Encoding
      /FontDescriptor << /Type /FontDescriptor /FontName /HeiseiMin-W3 /Flags 6 /FontBBox [0 -200 1000 900]
        /ItalicAngle 0 /Ascent 800 /Descent -200 /CapHeight 700 /StemV 70 >> >> ] >>`;
 
+/** A black square in JPEG 2000, as scanners write it. pdf.js decodes it with WebAssembly. */
+const SCAN = Buffer.from(
+  'AAAADGpQICANCocKAAAAFGZ0eXBqcDIgAAAAAGpwMiAAAAAtanAyaAAAABZpaGRyAAAACAAAAAgAAwcHAAAAAAAPY29scgEAAAAAABAAAACeanAyY/9P/1EALwAAAAAACAAAAAgAAAAAAAAAAAAAAAgAAAAIAAAAAAAAAAAAAwcBAQcBAQcBAf9SAAwAAAABAQMEBAAB/1wADUBASEhQSEhQSEhQ/2QAJQABQ3JlYXRlZCBieSBPcGVuSlBFRyB2ZXJzaW9uIDIuNS4w/5AACgAAAAAAHQAB/5PfgAgHgICAgICAgICAgID/2Q==',
+  'base64',
+).toString('latin1');
+
 /** Keys that no password opens. */
 const ENCRYPTION = `/Encrypt << /Filter /Standard /V 1 /R 2 /P -44 /O <${'ab'.repeat(32)}> /U <${'cd'.repeat(32)}> >>
   /ID [<${'01'.repeat(16)}> <${'01'.repeat(16)}>]`;
 
 /** A real A4 PDF. Page N says "Seating N" and 日本 above a black square. `padding` is bytes that nothing shows. */
 export function seatingPlan({ pages = 1, padding = 0, locked = false } = {}) {
-  const stream = (data) => `<< /Length ${data.length} >>\nstream\n${data}\nendstream`;
+  const stream = (data, about = '') => `<< ${about} /Length ${data.length} >>\nstream\n${data}\nendstream`;
   const numbers = Array.from({ length: pages }, (_, index) => index + 1);
   const objects = [
     '<< /Type /Catalog /Pages 2 0 R >>',
     `<< /Type /Pages /Count ${pages} /Kids [${numbers.map((page) => `${4 + 2 * page} 0 R`).join(' ')}] >>`,
     HELVETICA,
     MINCHO,
-    stream('x'.repeat(padding)),
+    stream(SCAN, '/Subtype /Image /Width 8 /Height 8 /Filter /JPXDecode'),
     ...numbers.flatMap((page) => [
       `<< /Type /Page /Parent 2 0 R /MediaBox [0 0 595 842] /Contents ${5 + 2 * page} 0 R
-         /Resources << /Font << /F1 3 0 R /F2 4 0 R >> >> >>`,
+         /Resources << /Font << /F1 3 0 R /F2 4 0 R >> /XObject << /Scan 5 0 R >> >> >>`,
       stream(
-        `BT /F1 36 Tf 60 760 Td (Seating ${page}) Tj /F2 24 Tf 0 -50 Td <93fa967b> Tj ET 197 321 200 200 re f`,
+        `BT /F1 36 Tf 60 760 Td (Seating ${page}) Tj /F2 24 Tf 0 -50 Td <93fa967b> Tj ET 200 0 0 200 197 321 cm /Scan Do`,
       ),
     ]),
+    stream('x'.repeat(padding)),
   ];
   let body = '%PDF-1.4\n';
   const offsets = objects.map((object, index) => {

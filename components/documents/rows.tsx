@@ -8,6 +8,7 @@ import {
 import { memo } from 'react';
 import { useCanEdit, useZone } from '../../hooks/useBook';
 import type { Entry } from '../../hooks/useDocuments';
+import { useLayout } from '../../hooks/useLayout';
 import { useArrived } from '../../hooks/useOpenFile';
 import { useSavedFiles } from '../../hooks/useSavedFiles';
 import { formatSize, typeLabel } from '../../utils/files/describeFile';
@@ -18,6 +19,7 @@ import { count, dotted } from '../../utils/words';
 import { AudienceTag } from '../people/AudienceField';
 import { useGo } from '../shell/useGo';
 import { IconButton } from '../ui/Button';
+import { Column, Line } from '../ui/layout';
 import { Row } from '../ui/Row';
 import { Tag } from '../ui/Tag';
 import { FileIcon, Tile } from './FileIcon';
@@ -59,6 +61,8 @@ function EditButton({ sheet, record }: { sheet: string; record: Folder | BookDoc
 export const EntryRow = memo(function EntryRow({ entry }: { entry: Entry }) {
   const go = useGo();
   const zone = useZone();
+  // Side by side, they would leave a phone too little room for who can see the file.
+  const Buttons = useLayout() === 'stack' ? Column : Line;
   const place = entry.place && `In ${entry.place}`;
 
   if ('folder' in entry) {
@@ -90,10 +94,10 @@ export const EntryRow = memo(function EntryRow({ entry }: { entry: Entry }) {
       }
       onPress={() => go.sheet('documents', 'view', document.id)}
       after={
-        <>
+        <Buttons gap={0}>
           <SaveButton key={document.id} document={document} />
           <EditButton sheet="edit" record={document} />
-        </>
+        </Buttons>
       }
     />
   );

@@ -40,7 +40,7 @@ async function load(): Promise<void> {
 }
 
 /** A device whose files cannot be listed can still open them from the server. */
-export const loadCopies = (): Promise<void> => (loading ??= load().catch(() => undefined));
+const loadCopies = (): Promise<void> => (loading ??= load().catch(() => undefined));
 
 /** Another tab may have saved or removed some. */
 export function reloadCopies(): Promise<void> {

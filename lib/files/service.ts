@@ -1,9 +1,10 @@
 import type { Book } from '../../utils/model/book';
 import { onReconnect } from '../api/connection';
 import { on } from '../signals';
+import { askBeforeClosing } from './askBeforeClosing';
 import { reloadCopies, removeCopies } from './copies';
 import type { Copy } from './Copy';
-import { dropUploads, retryUploads } from './documentUploads';
+import { dropUploads, retryUploads, uploadStore } from './documentUploads';
 import { fileDevice } from './fileDevice';
 import { resumeSaving, stopSaving } from './saving';
 
@@ -45,6 +46,8 @@ on('closed', () => {
 });
 
 on('wiped', () => removeCopies(() => true).finally(() => fileDevice.removeAll()));
+
+askBeforeClosing(() => uploadStore.getState().uploads.length > 0);
 
 onReconnect(() => {
   resumeSaving();

@@ -5,6 +5,8 @@ import { PdfPage } from './PdfPage';
 import { useZoom } from './useZoom';
 
 const MARGIN = 12;
+/** Between pages, as a part of their width, so that the whole column scales evenly. */
+const GAP = 0.02;
 /** An upright page any wider than this is harder to read, not easier. */
 const WIDEST_PAGE = 900;
 /** How long scrolling and zooming must rest before the pages are drawn sharp. */
@@ -14,7 +16,7 @@ const SCROLLER: CSSProperties = {
   height: '100%',
   overflow: 'auto',
   // Or the scroll bar's coming would change the fit.
-  scrollbarGutter: 'stable',
+  scrollbarGutter: 'stable both-edges',
   display: 'grid',
   touchAction: 'pan-x pan-y',
   overscrollBehavior: 'contain',
@@ -34,7 +36,7 @@ function pagesIn(frame: DOMRect, pages: HTMLCollection): { first: number; last: 
     }
     return low;
   };
-  return { first: reaching(frame.top + MARGIN + 2), last: reaching(frame.bottom) };
+  return { first: reaching(frame.top + MARGIN), last: reaching(frame.bottom) };
 }
 
 interface Props {
@@ -55,6 +57,8 @@ export function Stage({ name, content, move, onPosition }: Props) {
   const resting = useRef<ReturnType<typeof setTimeout>>(undefined);
   /** The last pages may all fit on the screen, where turning to one of them scrolls nothing. */
   const turnedTo = useRef<{ page: number; scrollTop: number }>(undefined);
+  /** How far down the column the screen's top is, from 0 to 1. */
+  const depth = useRef(0);
 
   const pages = 'pdf' in content ? content.pdf.numPages : 1;
   const isUprightPdf = 'pdf' in content && content.aspect < 1;
@@ -65,6 +69,7 @@ export function Stage({ name, content, move, onPosition }: Props) {
     const { scrollTop, scrollHeight, clientHeight } = scroller.current;
     const frame = scroller.current.getBoundingClientRect();
     const { first, last } = pagesIn(frame, sheet.current.children);
+    depth.current = scrollTop / scrollHeight;
     const isAtEnd = scrollTop > 0 && scrollTop + clientHeight >= scrollHeight - 1;
     const turned = turnedTo.current?.scrollTop === scrollTop ? turnedTo.current.page : undefined;
     const page = turned ?? (isAtEnd ? last : first);
@@ -74,6 +79,12 @@ export function Stage({ name, content, move, onPosition }: Props) {
     clearTimeout(resting.current);
     resting.current = setTimeout(() => setRestingFrame(frame), REST);
   }
+
+  // Turning the device keeps the place.
+  useLayoutEffect(() => {
+    const element = scroller.current as HTMLElement;
+    element.scrollTop = depth.current * element.scrollHeight;
+  }, [fitted]);
 
   const onResize = useEffectEvent(look);
   useLayoutEffect(() => {
@@ -96,7 +107,7 @@ export function Stage({ name, content, move, onPosition }: Props) {
     const target = page === undefined ? undefined : sheet.current?.children[page - 1];
     if (!page || !target || !scroller.current) return;
     const offset = target.getBoundingClientRect().top - scroller.current.getBoundingClientRect().top;
-    scroller.current.scrollBy(0, offset - MARGIN / 2);
+    scroller.current.scrollBy(0, offset - 2);
     turnedTo.current = { page, scrollTop: scroller.current.scrollTop };
     look();
   });
@@ -109,7 +120,7 @@ export function Stage({ name, content, move, onPosition }: Props) {
   return (
     <div ref={scroller} role="document" aria-label={name} tabIndex={0} onScroll={look} style={SCROLLER}>
       <div style={{ margin: 'auto', padding: MARGIN }}>
-        <div ref={sheet} style={{ width, display: 'flex', flexDirection: 'column', gap: MARGIN * zoom }}>
+        <div ref={sheet} style={{ width, display: 'flex', flexDirection: 'column', gap: width * GAP }}>
           {'pdf' in content ? (
             Array.from({ length: pages }, (_, index) => index + 1).map((number) => {
               const isNear = fitted > 0 && number >= shown.first - 1 && number <= shown.last + 1;
