@@ -15,6 +15,3 @@ export function useOutbox(kind?: OutboxItem['kind']): OutboxItem[] {
     [items, eventId, kind],
   );
 }
-
-/** Across all events: what a sign-out would lose. */
-export const useUnsentCount = (): number => outboxStore((outbox) => outbox.items.length);

@@ -3,7 +3,7 @@ import type { User } from '../../utils/model/people';
 import { request } from '../api/request';
 import { preferenceStore, setPreferences } from '../preferences';
 import { emit } from '../signals';
-import { beginSession, lockSession, rememberUser, wipeDevice } from './lifecycle';
+import { beginSession, leaveDevice, rememberUser } from './lifecycle';
 
 const enter = async (path: string, body: object) =>
   beginSession(await request<{ token: string; user: User }>('POST', `/api/auth/${path}`, body));
@@ -28,9 +28,9 @@ export const spendMagicLink = (body: { token: string; password?: string }) => en
 /** Works offline too: the device forgets its token, which then expires unused. */
 export async function signOut(): Promise<void> {
   await emit('signingOut');
-  await request('POST', '/api/auth/sign-out', undefined, { timeout: 4000 }).catch(() => undefined);
-  await lockSession();
-  await wipeDevice();
+  await leaveDevice(() =>
+    request('POST', '/api/auth/sign-out', undefined, { timeout: 4000 }).catch(() => undefined),
+  );
 }
 
 export const refreshUser = async (): Promise<void> => rememberUser(await request<User>('GET', '/api/me'));

@@ -38,11 +38,13 @@ async function restore(): Promise<void> {
 let restoring: Promise<void> | undefined;
 export const restoreSession = (): Promise<void> => (restoring ??= restore());
 
+let isLeaving = false;
+
 /** Signs out on this device and leaves the stored book and outbox for the same person's return. */
 export async function lockSession(): Promise<void> {
   const { user } = sessionStore.getState();
   if (!user) return;
-  sessionStore.setState({ token: null, user: null, lockedEmail: user.email });
+  sessionStore.setState({ token: null, user: null, lockedEmail: isLeaving ? null : user.email });
   await emit('closed');
   await writeToken(null);
 }
@@ -53,6 +55,18 @@ export async function wipeDevice(): Promise<void> {
   await emit('wiped');
   await storage.write((await storage.keys(USER_PREFIX)).map((key) => [key, null]));
   sessionStore.setState({ lockedEmail: null });
+}
+
+/** Signs out for good after a last request, leaving no address in the sign-in form for the next person. */
+export async function leaveDevice(lastRequest: () => Promise<unknown>): Promise<void> {
+  isLeaving = true;
+  try {
+    await lastRequest();
+    await lockSession();
+  } finally {
+    isLeaving = false;
+  }
+  await wipeDevice();
 }
 
 export async function beginSession({ token, user }: { token: string; user: User }): Promise<void> {
