@@ -1,0 +1,136 @@
+import { request } from 'node:http';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import axios from 'axios';
+import { Dimensions, Platform } from 'react-native';
+import { App } from '../../App';
+import { bookStore } from '../../lib/book/store';
+import { openPath } from '../../lib/preferences';
+import { signIn, signOut } from '../../lib/session/auth';
+import { DEMO_PASSWORD } from '../../server/demo/fillDemo';
+import { startProgram } from '../support/program';
+
+/* The whole app as a phone runs it, against the built server with its sample event. */
+
+// The presets have no network, so requests go through Node's. Without a socket the app polls.
+axios.defaults.adapter = (config) =>
+  new Promise((resolve, reject) => {
+    const sent = request(
+      axios.getUri(config),
+      { method: config.method, headers: config.headers.toJSON() },
+      async (response) => {
+        const data = Buffer.concat(await response.toArray()).toString();
+        resolve({ data, status: response.statusCode, headers: response.headers, config });
+      },
+    );
+    sent.on('error', reject).end(config.data);
+  });
+globalThis.WebSocket = class {
+  close() {}
+};
+
+const patiently = { timeout: 20_000 };
+const shows = (words) => screen.findAllByText(words, {}, patiently);
+const press = async (name) =>
+  fireEvent.press((await screen.findAllByRole('button', { name }, patiently)).at(-1));
+const resize = (width, height) => Dimensions.set({ window: { width, height, scale: 2, fontScale: 1 } });
+
+let server;
+beforeAll(async () => {
+  server = await startProgram({}, ['--demo']);
+});
+afterAll(() => server.stop());
+afterEach(() => act(signOut));
+
+async function openAsOwner() {
+  render(<App />);
+  await shows('Forgot password?');
+  await act(() => signIn({ email: 'owner@example.com', password: DEMO_PASSWORD }));
+  await shows('Clara & Théo');
+  const { id } = bookStore.getState().events[0];
+  await act(() => openPath(`/events/${id}`));
+  await shows('My schedule');
+  return bookStore.getState().books[id];
+}
+
+test('the server is chosen on the sign-in screen, and a password signs in', async () => {
+  render(<App />);
+  await press('Choose your server');
+  fireEvent.changeText(screen.getByLabelText('Address'), `${server.url}/join/ABC234`);
+  await press('Use this server');
+  fireEvent.changeText(screen.getByLabelText('E-mail'), 'client@example.com');
+  fireEvent.changeText(screen.getByLabelText('Password'), DEMO_PASSWORD);
+  await press('Sign in');
+  await press(/Clara & Théo/);
+  expect(await shows('Timeline')).not.toHaveLength(0);
+  expect(screen.queryByText('Contacts')).toBeNull();
+  expect(require('expo-secure-store').setItemAsync).toHaveBeenCalledWith('token', expect.any(String), {
+    keychainAccessible: 'after first unlock',
+  });
+});
+
+test.each([
+  ['phone', 390, 844],
+  ['tablet', 1180, 820],
+])(
+  'every screen draws on a %s',
+  async (_size, width, height) => {
+    resize(width, height);
+    const book = await openAsOwner();
+    const idOf = (kind, name) =>
+      Object.values(book[kind]).find((record) => (record.title ?? record.name ?? record.displayName) === name)
+        .id;
+    const inEvent = {
+      contacts: 'Hugo Lambert',
+      'contacts/edit': 'Company',
+      venues: 'Orangery',
+      'venues/edit': 'Address',
+      documents: /Seating plan/,
+      timeline: /in Paris/,
+      [`timeline/moment/${idOf('moments', 'Dinner service')}`]: /4 vegan/,
+      'timeline/edit': 'Key moment',
+      'timeline/import': 'Choose a file',
+      'timeline/late': /^Running late/,
+      schedule: /Return the keys|Ceremony/,
+      tasks: 'Put out the place cards',
+      'tasks/edit': 'Title',
+      chat: /Both trucks/,
+      map: /Share my location/,
+      people: 'Ben Okafor',
+      'people/invite': book.event.inviteCode,
+      [`people/member/${idOf('members', 'Ben Okafor')}`]: 'Transfer ownership',
+      'book/edit': 'Delete event',
+      'book/print': 'Whose book',
+      'book/unsent': 'Nothing is waiting',
+    };
+    const screens = [
+      ...Object.entries(inEvent).map(([path, words]) => [`/events/${book.event.id}/${path}`, words]),
+      ['/new', 'First day'],
+      ['/join', 'Invite code'],
+      ['/invitation/secret', 'Accept invitation'],
+      ['/magic-link?token=secret', 'Sign in with this link'],
+      ['/settings', 'Sign out'],
+    ];
+    for (const [path, words] of screens) {
+      await act(() => openPath(path));
+      expect([
+        path,
+        await shows(words).then(
+          () => 'shown',
+          () => 'missing',
+        ),
+      ]).toEqual([path, 'shown']);
+    }
+  },
+  240_000,
+);
+
+test("the system's picker sets the event's clock time, whatever zone the device is in", async () => {
+  const { event } = await openAsOwner();
+  await act(() => openPath(`/events/${event.id}/timeline/edit`));
+  await press('Start: not set');
+  const picker = screen.UNSAFE_getByType('DateTimePicker');
+  expect(picker.props).toMatchObject({ mode: 'time', timeZoneName: 'UTC' });
+  act(() => picker.props.onValueChange({}, new Date('2001-01-01T19:15:00Z')));
+  if (Platform.OS === 'ios') await press('Done');
+  expect(screen.getByLabelText('Start: 19:15')).toBeTruthy();
+});
