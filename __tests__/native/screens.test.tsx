@@ -39,6 +39,10 @@ beforeAll(async () => {
   server = await startProgram({}, ['--demo']);
 });
 afterAll(() => server.stop());
+// Updates come from a real server, when it pleases, and not from inside `act`.
+beforeEach(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
 afterEach(() => act(signOut));
 
 async function openAsOwner() {
