@@ -9,10 +9,16 @@ export interface Position {
   view: string;
 }
 
+const views = new WeakMap<Membership, string>();
+
 export function viewOf(member: Membership): string {
+  const known = views.get(member);
+  if (known) return known;
   const levels = SECTIONS.map((section) => LEVELS.indexOf(member.perms[section])).join('');
   const flags = [member.canChat, member.onMap, member.ownTasksOnly].map(Number).join('');
-  return `${member.id.slice(0, 8)}${member.role[0]}${levels}${flags}`;
+  const view = `${member.id.slice(0, 8)}${member.role[0]}${levels}${flags}`;
+  views.set(member, view);
+  return view;
 }
 
 export const formatCursor = ({ epoch, revision, view }: Position): string => `${epoch}.${revision}.${view}`;
