@@ -27,13 +27,16 @@ function JoiningAs() {
 export function JoinSheet({ route, navigation }: ScreenProps<'Join'>) {
   const draft = useDraft(joinSchema, { code: route.params?.code ?? '' });
   const { join, open } = useJoining(navigation);
-  // A pasted link ends in the code.
-  const save = ({ code }: { code: string }) => join({ code: code.slice(code.lastIndexOf('/') + 1) });
+  // Links open in a browser, so the phone app gets them by pasting. Each ends in its secret.
+  function save({ code: typed }: { code: string }) {
+    const secret = typed.slice(typed.lastIndexOf('/') + 1);
+    return join(typed.includes('/invitation/') ? { invitation: secret } : { code: secret });
+  }
   return (
     <FormSheet title="Join event" saveLabel="Join" editor={{ draft, save }} onSaved={open}>
       <TextField
         label="Invite code"
-        hint="Six letters and digits, from the event's producer"
+        hint="Six letters and digits from the event's producer, or paste their link"
         autoCapitalize="characters"
         autoCorrect={false}
         autoFocus={!route.params?.code}
