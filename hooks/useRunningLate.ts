@@ -1,10 +1,10 @@
-import { useMemo, useRef, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { eventRequest } from '../lib/book/eventRequest';
 import { newId } from '../lib/device/newId';
 import { notify } from '../lib/notices';
 import { updateShowDay } from '../lib/showDay/store';
 import { isRefusal, isTemporary, messageOf } from '../utils/model/errors';
-import { firstToMove, previewShift } from '../utils/showDay/previewShift';
+import { firstToMove, previewShift, type Preview } from '../utils/showDay/previewShift';
 import { isMovable, MAX_SHIFT_MINUTES } from '../utils/showDay/shift';
 import { count } from '../utils/words';
 import { useAction } from './useAction';
@@ -26,6 +26,13 @@ async function undoDelay(eventId: string, batchId: string): Promise<void> {
   updateShowDay(eventId, { lastDelay: undefined });
 }
 
+function whyNotMoved(error: unknown): string {
+  if (isRefusal(error, 'offline'))
+    return 'The connection dropped. Press again: the times will move only once.';
+  if (!isRefusal(error, 'stale', 'not_found')) return messageOf(error);
+  return 'Someone changed the timeline just now, so nothing moved. Check the new preview.';
+}
+
 /** `chosenId` is the moment that the producer came from, if any. */
 export function useRunningLate(chosenId: string | undefined, onDone: () => void) {
   const eventId = useEventId();
@@ -38,7 +45,6 @@ export function useRunningLate(chosenId: string | undefined, onDone: () => void)
   const [isEarly, setEarly] = useState(false);
   const [allTracks, setAllTracks] = useState(false);
   const [failure, setFailure] = useState<string>();
-  const batchIds = useRef(new Map<string, string>());
   const lastDelay = useShowDay((state) => state.lastDelay);
 
   const movable = useMemo(() => moments.filter(isMovable), [moments]);
@@ -50,33 +56,29 @@ export function useRunningLate(chosenId: string | undefined, onDone: () => void)
     () => (from && isValid ? previewShift(moments, { from, minutes, allTracks }, zone) : undefined),
     [moments, from, isValid, minutes, allTracks, zone],
   );
-  // The book shows the delay before the reply comes, and the preview must not add it a second time.
-  const [sent, setSent] = useState<typeof current>();
+  // The book can show a delay before its reply comes, or without one. Until the choice changes, the preview
+  // stays as it was sent and a second press repeats the same batch, so a delay is never added twice.
+  const choice = [fromId, minutes, allTracks].join();
+  const [lastSent, setSent] = useState<{ choice: string; batchId: string; preview: Preview }>();
+  const sent = lastSent?.choice === choice ? lastSent : undefined;
+  const preview = sent?.preview ?? current;
 
   const apply = useAction(async () => {
-    if (!from || !current) return;
-    // After a lost reply the same choice is the same batch, so pressing again never doubles the delay.
-    const choice = [fromId, minutes, allTracks].join();
-    const batchId = batchIds.current.get(choice) ?? newId();
-    batchIds.current.set(choice, batchId);
-    const update = current.moves.map(({ moment: { id, updatedAt }, startsAt, endsAt }) => ({
+    if (!from || !preview) return;
+    const batchId = sent?.batchId ?? newId();
+    const update = preview.moves.map(({ moment: { id, updatedAt }, startsAt, endsAt }) => ({
       id,
       updatedAt,
       startsAt,
       endsAt,
     }));
-    setSent(current);
+    setSent({ choice, batchId, preview });
     setFailure(undefined);
     try {
       await eventRequest(eventId, 'POST', '/moments/batch', { batchId, update });
     } catch (error) {
-      setSent(undefined);
-      const isChanged = isRefusal(error, 'stale', 'not_found');
-      return setFailure(
-        isChanged
-          ? 'Someone changed the timeline just now, so nothing moved. Check the new preview.'
-          : messageOf(error),
-      );
+      if (!isTemporary(error)) setSent(undefined);
+      return setFailure(whyNotMoved(error));
     }
     const text = `${from.title} is ${amount} min ${isEarly ? 'early' : 'late'}. ${count(update.length, 'moment')} moved.`;
     updateShowDay(eventId, { lastDelay: { batchId, text } });
@@ -99,7 +101,7 @@ export function useRunningLate(chosenId: string | undefined, onDone: () => void)
     setEarly,
     allTracks,
     setAllTracks,
-    preview: sent ?? current,
+    preview,
     failure,
     apply,
     lastDelay: sent ? undefined : lastDelay,

@@ -16,7 +16,7 @@ interface Props {
 /** A title with its old time struck through and its new one in bold. Spoken, it says which is which. */
 export function ChangeLine({ change, setting, tone, titleLines }: Props) {
   return (
-    <View accessible role="img" aria-label={changeInWords(change, setting)} style={styles.line}>
+    <View accessible role="group" aria-label={changeInWords(change, setting)} style={styles.line}>
       <Text tone={tone} numberOfLines={titleLines} style={styles.part}>
         {latestOf(change).title}
       </Text>

@@ -84,22 +84,30 @@ export function baselineFrom(
   find: (id: string) => Moment | undefined,
 ): Baseline {
   const baseline = new Map<string, Was | null>();
+  /** Moments whose time the viewer has set themselves, while their new venue is still to be confirmed. */
+  const retimed = new Set<string>();
+  function takeTimes(id: string, from: Placement | undefined): void {
+    const was = retimed.delete(id) && baseline.get(id);
+    if (was && from)
+      baseline.set(id, { ...was, startsAt: from.startsAt, endsAt: from.endsAt, allDay: from.allDay });
+  }
+
   for (const { revision, authorId, steps } of log) {
     if (revision <= knownUpTo(standing)) continue;
     for (const step of steps) {
+      const { id, before, changed } = step;
+      takeTimes(id, before);
       if (authorId === viewer.id) {
-        // Whoever sets a time knows it. Deleting a venue tells nobody the times of its moments.
-        if (step.changed === 'time' || step.changed === 'deleted') baseline.delete(step.id);
-      } else if (!baseline.has(step.id) && concerns(viewer, step)) {
+        const was = baseline.get(id);
+        if (changed === 'time' && was && was.venueId !== before?.venueId) retimed.add(id);
+        else if (changed === 'time' || changed === 'deleted') baseline.delete(id);
+      } else if (!baseline.has(id) && concerns(viewer, step)) {
         // They had another role then, so nothing shows that they could see a moment which they cannot see now.
-        if (revision <= standing.viewSince && !find(step.id)) continue;
-        const { before } = step;
-        baseline.set(
-          step.id,
-          before && saw(viewer, step) ? asKnownTo(viewer, before, before.venueName) : null,
-        );
+        if (revision <= standing.viewSince && !find(id)) continue;
+        baseline.set(id, before && saw(viewer, step) ? asKnownTo(viewer, before, before.venueName) : null);
       }
     }
   }
+  for (const id of retimed) takeTimes(id, find(id));
   return Object.fromEntries(baseline);
 }

@@ -1,0 +1,171 @@
+import fc from 'fast-check';
+import { newShow, wordsOf } from '../server/showDay/show';
+import { eventually } from '../support/client';
+import { newDisk, startApp } from '../support/device';
+import { at } from '../support/runSheets';
+import { serverForTests } from '../support/server';
+
+const server = serverForTests();
+const running = [];
+afterEach(() => Promise.all(running.splice(0).map((app) => app.kill())));
+
+/** Without a person it is a restart on `disk`, with no network. */
+async function deviceOf({ event }, person, disk = newDisk()) {
+  const requests = [];
+  const app = await startApp(server.url, disk, (load) => {
+    load('showDay/service');
+    if (!person) load('api/connection').markOffline();
+  });
+  if (!person) await app.setNetwork(false);
+  running.push(app);
+  const { confirmChanges, changesReported } = app.load('showDay/service');
+  const { showDayOf } = app.load('showDay/store');
+  app.axios.interceptors.request.use((config) => {
+    requests.push(`${config.method} ${config.url.split(event.id)[1]}`);
+    return config;
+  });
+  if (person) {
+    await app.signInAs(person);
+    await app.openEvent(event.id);
+  }
+  await eventually(() => expect(showDayOf(event.id).unconfirmed.cursor).not.toBeNull());
+  const state = () => showDayOf(event.id);
+  const summary = () => wordsOf(app.bookOf(event.id), state().unconfirmed.baseline);
+  return {
+    ...app,
+    requests,
+    state,
+    summary,
+    settled: () => app.booksStored().then(changesReported),
+    shows: (lines) => eventually(() => expect(summary()).toEqual(lines)),
+    gotIt: (shown = state().unconfirmed) => confirmChanges(event.id, shown),
+  };
+}
+
+const statesAre = (show, states) => eventually(async () => expect(await show.states()).toEqual(states));
+
+test('a summary survives a restart without a network, and its "Got it" arrives later', async () => {
+  const show = await newShow(server.url);
+  const ben = await show.addMember('Ben');
+  const phone = await deviceOf(show, ben);
+  await show.move('Dinner', '19:15');
+  await statesAre(show, { Ben: 'stored' });
+  expect(phone.summary()).toEqual(['Dinner: 19:15 (was 19:00)']);
+  await phone.kill();
+
+  const restarted = await deviceOf(show, undefined, phone.disk);
+  await restarted.shows(['Dinner: 19:15 (was 19:00)']);
+  await restarted.gotIt();
+  expect(restarted.summary()).toEqual([]);
+
+  await show.move('Speeches', '20:15');
+  await restarted.setNetwork(true);
+  await restarted.shows(['Speeches: 20:15 (was 20:00)']);
+  await eventually(async () => expect(await show.summaryOf(ben)).toEqual(['Speeches: 20:15 (was 20:00)']));
+});
+
+test('a device that could not store a change does not count as reached', async () => {
+  const show = await newShow(server.url);
+  const phone = await deviceOf(show, await show.addMember('Ben'));
+  await phone.settled();
+  phone.disk.isFull = true;
+  await show.move('Dinner', '19:15');
+  await phone.shows(['Dinner: 19:15 (was 19:00)']);
+  await phone.settled();
+  expect(await show.states()).toEqual({ Ben: 'unreached' });
+
+  phone.disk.isFull = false;
+  await show.change({ Dinner: { note: 'Vegan' } });
+  await statesAre(show, { Ben: 'stored' });
+});
+
+test('"Got it" holds on the other devices, live or after a time offline, and only for what was shown', async () => {
+  const show = await newShow(server.url);
+  const ben = await show.addMember('Ben');
+  const tablet = await deviceOf(show, ben);
+  const away = await deviceOf(show, ben);
+  const phone = await deviceOf(show, ben);
+  await show.move('Dinner', '19:15');
+  for (const device of [tablet, away, phone]) await device.shows(['Dinner: 19:15 (was 19:00)']);
+  const shown = phone.state().unconfirmed;
+  await away.setNetwork(false);
+
+  await show.move('Dinner', '19:30');
+  await phone.shows(['Dinner: 19:30 (was 19:00)']);
+  await phone.gotIt(shown);
+  for (const device of [phone, tablet]) await device.shows(['Dinner: 19:30 (was 19:15)']);
+  await away.setNetwork(true);
+  await away.shows(['Dinner: 19:30 (was 19:15)']);
+  await statesAre(show, { Ben: 'stored' });
+});
+
+test('the owner follows receipts, and confirms only what others changed', async () => {
+  const show = await newShow(server.url);
+  const eve = await show.addMember('Eve', 'team', { perms: { timeline: 'edit' } });
+  const tablet = await deviceOf(show, show.owner);
+  const reaches = (states) =>
+    eventually(() => {
+      expect(tablet.state().reach.isOutdated).toBe(false);
+      expect(tablet.state().reach.latest.receipts.map(({ state }) => state)).toEqual(states);
+    });
+  await show.move('Dinner', '19:15');
+  await reaches(['unreached']);
+  await show.confirm(eve);
+  await reaches(['confirmed']);
+  await show.move('Speeches', '20:15', eve);
+  await tablet.shows(['Speeches: 20:15 (was 20:00)']);
+});
+
+test('losing the timeline takes the summary off the device', async () => {
+  const show = await newShow(server.url);
+  const ben = await show.addMember('Ben');
+  const phone = await deviceOf(show, ben);
+  await show.move('Dinner', '19:15');
+  await statesAre(show, { Ben: 'stored' });
+  await show.setMember(ben, { perms: { timeline: 'none' } });
+  await eventually(() => expect([...phone.disk.entries.values()].join()).not.toContain('Dinner'));
+  expect(phone.state().unconfirmed.baseline).toEqual({});
+});
+
+test("a device's own summary equals the server's after any history, without asking for it", async () => {
+  const show = await newShow(server.url);
+  const { owner, path, event } = show;
+  const cleo = await show.addMember('Cleo', 'client');
+  const phone = await deviceOf(show, cleo);
+  await phone.settled();
+  phone.requests.length = 0;
+  const actions = ['move', 'move', 'venue', 'audience', 'add', 'delete', 'undo', 'confirm'];
+  const history = fc.sample(fc.tuple(fc.constantFrom(...actions), fc.nat(11), fc.nat(2)), {
+    seed: 20270105,
+    numRuns: 80,
+  });
+  const inBook = (book) => JSON.stringify(Object.values(book.moments).sort((a, b) => (a.id < b.id ? -1 : 1)));
+
+  let batchId;
+  let longest = 0;
+  for (const [index, [action, which, how]] of history.entries()) {
+    const moments = (await owner.get(`${path}/moments`)).sort((a, b) => (a.title < b.title ? -1 : 1));
+    const { id, updatedAt } = moments[which % moments.length];
+    const update = (fields) => ({ update: [{ id, updatedAt, ...fields }] });
+    const batch = {
+      move: update({ startsAt: at(`2${how}:00`) }),
+      venue: update({ venueId: how ? show.terrace.id : null }),
+      audience: update({ visibleRoles: how ? ['client'] : [] }),
+      add: { create: [{ title: `Cue ${index}`, startsAt: at('21:00') }] },
+      delete: moments.length > 2 && { delete: [id] },
+    }[action];
+    if (batch) ({ batchId } = await owner.post(`${path}/moments/batch`, batch));
+    if (action === 'undo' && batchId) await owner.send('POST', `${path}/moments/batch/${batchId}/undo`);
+    if (action === 'confirm') await phone.gotIt();
+
+    await eventually(async () => {
+      expect(inBook(phone.bookOf(event.id))).toBe(inBook(await show.bookOf(cleo)));
+      await phone.settled();
+      expect(phone.summary()).toEqual(await show.summaryOf(cleo));
+    });
+    longest = Math.max(longest, phone.summary().length);
+  }
+  expect(longest).toBeGreaterThan(2);
+  expect(phone.requests).toContain('put /changes/stored');
+  expect(phone.requests).not.toContain('get /changes');
+});

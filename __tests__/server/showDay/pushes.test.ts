@@ -1,0 +1,76 @@
+import { MINUTE, SECOND } from '../../../utils/time/days';
+import { pushServerForTests } from '../../support/pushes';
+import { at } from '../../support/runSheets';
+import { newShow } from './show';
+
+const server = pushServerForTests();
+
+const wait = (time) => server.moveTo(server.now() + time);
+const textsOf = (phone) => phone.alerts().map(({ title, body }) => `${title}\n${body}`);
+
+test('a batch is one push for each person, worded from what they may see', async () => {
+  const show = await newShow(server.url);
+  const ben = await show.addMember('Ben');
+  const people = [show.owner, ben, await show.addMember('Ana'), await show.addMember('Cleo', 'client')];
+  await show.change({ Surprise: { title: 'MARKER', assigneeIds: [ben.id] } });
+  const [author, assigned, team, client] = await Promise.all(people.map((person) => server.phoneOf(person)));
+
+  await show.change({ Dinner: { startsAt: at('19:15') }, MARKER: { startsAt: at('22:15') } });
+  await wait(5 * SECOND);
+  const dinner = 'Dinner: Thu 12 Jun 19:15 (was 19:00)';
+  const marker = 'MARKER: Thu 12 Jun 22:15 (was 22:00)';
+  expect(textsOf(assigned)).toEqual([
+    `1 of your times changed, and 1 other · Spring Gala\n${marker}\n${dinner}`,
+  ]);
+  expect(textsOf(team)).toEqual([`2 moments changed · Spring Gala\n${dinner}\n${marker}`]);
+  expect(textsOf(client)).toEqual([`1 moment changed · Spring Gala\n${dinner}`]);
+  expect(client.alerts()[0].path).toBe(`/events/${show.event.id}/timeline`);
+
+  await show.move('MARKER', '22:30');
+  await wait(2 * MINUTE);
+  expect([author, team, client].map((phone) => phone.alerts().length)).toEqual([0, 2, 1]);
+  expect(JSON.stringify(client.tries())).not.toContain('MARKER');
+});
+
+test('a run of edits shares a push, while a batch does not wait for one', async () => {
+  const show = await newShow(server.url);
+  const phone = await server.phoneOf(await show.addMember('Ben'));
+  await show.move('Speeches', '20:05');
+  await wait(5 * SECOND);
+  for (const clock of ['19:05', '19:10', '19:15']) {
+    await show.move('Dinner', clock);
+    await wait(4 * SECOND);
+  }
+  expect(phone.alerts()).toHaveLength(1);
+  await wait(MINUTE);
+  expect(textsOf(phone).slice(1)).toEqual([
+    '1 moment changed · Spring Gala\nDinner: Thu 12 Jun 19:15 (was 19:00)\nand 1 more',
+  ]);
+
+  const create = Array.from({ length: 300 }, (_, index) => ({
+    title: `Cue ${index}`,
+    startsAt: at('21:00'),
+  }));
+  await show.owner.post(`${show.path}/moments/batch`, { create });
+  await wait(5 * SECOND);
+  expect(phone.alerts()).toHaveLength(3);
+  expect(textsOf(phone)[2]).toMatch(/^300 moments added · Spring Gala\n(Cue \d+: new, .*\n){3}and 299 more$/);
+});
+
+test('a push that was undone is corrected, and one that is no longer news is not sent', async () => {
+  const show = await newShow(server.url);
+  const [ana, ben] = [await show.addMember('Ana'), await show.addMember('Ben')];
+  const phones = [await server.phoneOf(ana), await server.phoneOf(ben)];
+  const batchId = await show.move('Dinner', '19:15');
+  await wait(5 * SECOND);
+
+  await show.undo(batchId);
+  await show.undo(await show.move('Speeches', '20:15'));
+  await show.confirm(ana);
+  await wait(2 * MINUTE);
+  expect(phones[0].alerts()).toHaveLength(1);
+  expect(phones[1].alerts().map(({ body }) => body)).toEqual([
+    'Dinner: Thu 12 Jun 19:15 (was 19:00)',
+    'Dinner: Thu 12 Jun 19:00 (was 19:15)',
+  ]);
+});

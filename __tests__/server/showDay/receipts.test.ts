@@ -1,0 +1,125 @@
+import { newEpoch } from '../../../server/book/BookStore';
+import { HOUR, toMs } from '../../../utils/time/days';
+import { eventually } from '../../support/client';
+import { at } from '../../support/runSheets';
+import { serverForTests } from '../../support/server';
+import { newShow } from './show';
+
+const server = serverForTests();
+
+test('only those whom the latest change concerns are counted, each as far as they have got', async () => {
+  const show = await newShow(server.url);
+  const [ana, ben, cy] = await Promise.all(['Ana', 'Ben', 'Cy'].map((name) => show.addMember(name)));
+  const eve = await show.addMember('Eve', 'team', { perms: { timeline: 'edit' } });
+  await show.addMember('Client', 'client');
+  await show.addMember('Blind', 'team', { perms: { timeline: 'none' } });
+  await show.owner.post(`${show.path}/invitations`, { emails: ['invited@example.com'], role: 'team' });
+  expect(await show.states()).toEqual({});
+
+  await show.move('Surprise', '22:15', eve);
+  await show.addMember('Newcomer');
+  await Promise.all([show.confirm(ana), show.store(ben), show.bookOf(cy), cy.get(`${show.path}/changes`)]);
+  expect(await show.states()).toEqual({ Ana: 'confirmed', Ben: 'stored', Cy: 'unreached' });
+
+  await show.owner.delete(`${show.path}/members/${cy.memberId}`);
+  await show.move('Surprise', '22:30');
+  expect(await show.states()).toEqual({
+    Ana: 'unreached',
+    Ben: 'unreached',
+    Eve: 'unreached',
+    Newcomer: 'unreached',
+  });
+});
+
+test('someone is unreached since the first change that they lack', async () => {
+  const show = await newShow(server.url);
+  const [ana, ben] = [await show.addMember('Ana'), await show.addMember('Ben')];
+  const latest = async () => (await show.owner.get(`${show.path}/receipts`)).latest;
+  await show.move('Dinner', '19:15');
+  const first = await latest();
+  await show.store(ana);
+  server.clock.ahead = HOUR;
+  await show.move('Dinner', '19:30');
+
+  const second = await latest();
+  const sinceOf = ({ memberId }) => second.receipts.find((receipt) => receipt.memberId === memberId).since;
+  expect([sinceOf(ben), sinceOf(ana)]).toEqual([first.at, second.at]);
+  expect(toMs(second.at) - toMs(first.at)).toBeGreaterThanOrEqual(HOUR);
+  expect([second.soonest, second.until]).toEqual([at('19:15'), at('20:30')]);
+});
+
+test('a cursor that is old, invented, from another role or from before a restore counts for nothing', async () => {
+  const show = await newShow(server.url);
+  const ben = await show.addMember('Ben', 'client');
+  const { cursor: old } = await show.bookOf(ben);
+  await show.change({ Surprise: { startsAt: at('22:15') }, Speeches: { startsAt: at('20:15') } });
+  const { cursor: asClient } = await show.bookOf(ben);
+  await show.setMember(ben, { role: 'team' });
+  await show.store(ben, asClient);
+  expect(await show.states()).toEqual({ Ben: 'unreached' });
+
+  await show.move('Dinner', '19:15');
+  const { cursor } = await show.bookOf(ben);
+  for (const wrong of [
+    old,
+    'nonsense',
+    cursor.replace(/^\w+/, '0badcafe'),
+    cursor.replace(/\.\d+\./, '.99999.'),
+  ]) {
+    await show.store(ben, wrong);
+    await show.confirm(ben, wrong);
+    expect(await show.states()).toEqual({ Ben: 'unreached' });
+  }
+  expect(await ben.send('PUT', `${show.path}/changes/stored`, {})).toMatchObject({ status: 400 });
+
+  await show.store(ben, cursor);
+  await show.store(ben, old);
+  expect(await show.states()).toEqual({ Ben: 'stored' });
+
+  await server.context.db
+    .updateTable('events')
+    .set({ epoch: newEpoch() })
+    .where('id', '=', show.event.id)
+    .execute();
+  await show.store(ben, cursor);
+  expect(await show.states()).toEqual({ Ben: 'unreached' });
+  await show.store(ben);
+  expect(await show.states()).toEqual({ Ben: 'stored' });
+});
+
+test('after an undo, nobody is waited for who has nothing to confirm', async () => {
+  const show = await newShow(server.url);
+  const [ana, ben, cy] = await Promise.all(['Ana', 'Ben', 'Cy'].map((name) => show.addMember(name)));
+  const batchId = await show.move('Dinner', '19:15');
+  await Promise.all([show.confirm(ana), show.store(ben), show.store(cy)]);
+  await show.undo(batchId);
+  await Promise.all([show.store(ana), show.store(ben)]);
+  expect(await show.states()).toEqual({ Ana: 'stored', Cy: 'unreached' });
+});
+
+test('receipts reach the owner live and nobody else, and a "Got it" only its own devices', async () => {
+  const show = await newShow(server.url);
+  const people = await Promise.all(['Ana', 'Ben', 'Cy', 'Di'].map((name) => show.addMember(name)));
+  await show.move('Dinner', '19:15');
+  const [owner, ana, ben] = await Promise.all(
+    [show.owner, ...people.slice(0, 2)].map((one) => one.listen(show.event.id)),
+  );
+  await Promise.all(people.map((person) => show.store(person)));
+  await show.confirm(people[0]);
+
+  await eventually(() =>
+    expect(
+      owner.frames
+        .at(-1)
+        .latest.receipts.map(({ state }) => state)
+        .sort(),
+    ).toEqual(['confirmed', 'stored', 'stored', 'stored']),
+  );
+  for (const { socket, frames } of [ana, ben]) {
+    socket.send('{"type":"ping"}');
+    await eventually(() => expect(frames.at(-1).type).toBe('pong'));
+  }
+  expect(ana.frames.map(({ type }) => type)).toEqual(['book', 'confirmed', 'pong']);
+  expect(ben.frames.map(({ type }) => type)).toEqual(['book', 'pong']);
+  for (const { socket } of [owner, ana, ben]) socket.close();
+});
