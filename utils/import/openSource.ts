@@ -2,7 +2,7 @@ import { textDecode } from '@borewit/text-codec';
 import { detect } from 'chardet';
 import { Refusal } from '../model/errors';
 import { LIMITS } from '../model/limits';
-import { splitEntries, type Calendar } from './calendar/splitEntries';
+import { checkEntryCount, splitEntries, type Calendar } from './calendar/splitEntries';
 import { unfold } from './calendar/unfold';
 import type { Pace } from './reading';
 import { checkRowCount, readDelimited } from './sheet/readDelimited';
@@ -49,7 +49,8 @@ export async function openFile(bytes: Uint8Array, pace: Pace): Promise<Source> {
   if (head.startsWith('PK\x03\x04')) return { kind: 'sheet', tables: await readWorkbook(bytes, pace) };
   const other = OTHER_FORMATS.find(([signature]) => signature.test(head));
   if (other) throw new Refusal('file_type', other[1]);
-  if (CALENDAR.test(head)) return openText(decode(unfold(bytes)), pace);
-  checkRowCount(bytes);
-  return openText(decode(bytes), pace);
+  const isCalendar = CALENDAR.test(head);
+  if (isCalendar) checkEntryCount(bytes);
+  else checkRowCount(bytes);
+  return openText(decode(isCalendar ? unfold(bytes) : bytes), pace);
 }

@@ -16,6 +16,18 @@ export interface Calendar {
 
 const LINES_PER_SLICE = 5_000;
 
+const ENTRY_START = [...'\nBEGIN:VEVENT'].map((letter) => letter.charCodeAt(0));
+
+/** Refuses a calendar far past the limit before the slow decoding. */
+export function checkEntryCount(bytes: Uint8Array): void {
+  let entries = 0;
+  let matched = 0;
+  for (let at = 0; at < bytes.length; at++) {
+    matched = bytes[at] === ENTRY_START[matched] ? matched + 1 : Number(bytes[at] === ENTRY_START[0]);
+    if (matched === ENTRY_START.length && ++entries > MAX_ROWS) throw tooManyMoments();
+  }
+}
+
 /** ical.js refuses a whole file for one bad line and keeps no line numbers, so entries are cut out here. */
 export async function splitEntries(text: string, pace: Pace): Promise<Calendar> {
   const calendar: Calendar = { events: [], zones: [] };
