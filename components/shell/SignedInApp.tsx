@@ -11,8 +11,10 @@ import { MagicLinkScreen } from '../auth/MagicLinkScreen';
 import { NewEventSheet } from '../events/EventSheets';
 import { EventsScreen } from '../events/EventsScreen';
 import { InvitationSheet, JoinSheet } from '../events/JoinSheets';
+import { SharingStrip } from '../map/SharingStrip';
 import { SettingsScreen } from '../settings/SettingsScreen';
 import { SettingsSheet } from '../settings/SettingsSheet';
+import { PageChrome } from '../ui/Page';
 import { EventScreen } from './EventScreen';
 import { Navigation } from './Navigation';
 import { routeAt, type Routes, type Stack } from './routes';
@@ -26,6 +28,9 @@ const SHEET: NativeStackNavigationOptions = {
   animationDuration: 150,
   contentStyle: { backgroundColor: 'transparent' },
 };
+
+/** An event puts its own strips in place of these. */
+const OUTSIDE_EVENTS = { strips: <SharingStrip /> };
 
 /** A link opens its screen above the ones that lead to it, so there is always a way back. */
 function stackAt(path: string): Stack {
@@ -62,24 +67,26 @@ export default function SignedInApp() {
 
   return (
     <Navigation ref={navigation} stackAt={stackAt} startAt={requestedPath} onReady={() => setReady(true)}>
-      <Navigator screenOptions={{ headerShown: false }}>
-        <Screen name="Events" component={EventsScreen} options={{ title: 'Events' }} />
-        <Screen
-          name="Event"
-          component={EventScreen}
-          getId={placeOf}
-          options={{ animation: isStacked ? 'default' : 'none' }}
-        />
-        <Screen name="Settings" component={SettingsScreen} options={{ title: 'Settings' }} />
-        <Screen name="MagicLink" component={MagicLinkScreen} />
-        <Group screenOptions={SHEET}>
-          <Screen name="Sheet" component={SheetScreen} />
-          <Screen name="NewEvent" component={NewEventSheet} options={{ title: 'Create event' }} />
-          <Screen name="Join" component={JoinSheet} options={{ title: 'Join event' }} />
-          <Screen name="Invitation" component={InvitationSheet} options={{ title: 'Invitation' }} />
-          <Screen name="SettingsSheet" component={SettingsSheet} options={{ title: 'Settings' }} />
-        </Group>
-      </Navigator>
+      <PageChrome value={OUTSIDE_EVENTS}>
+        <Navigator screenOptions={{ headerShown: false }}>
+          <Screen name="Events" component={EventsScreen} options={{ title: 'Events' }} />
+          <Screen
+            name="Event"
+            component={EventScreen}
+            getId={placeOf}
+            options={{ animation: isStacked ? 'default' : 'none' }}
+          />
+          <Screen name="Settings" component={SettingsScreen} options={{ title: 'Settings' }} />
+          <Screen name="MagicLink" component={MagicLinkScreen} />
+          <Group screenOptions={SHEET}>
+            <Screen name="Sheet" component={SheetScreen} />
+            <Screen name="NewEvent" component={NewEventSheet} options={{ title: 'Create event' }} />
+            <Screen name="Join" component={JoinSheet} options={{ title: 'Join event' }} />
+            <Screen name="Invitation" component={InvitationSheet} options={{ title: 'Invitation' }} />
+            <Screen name="SettingsSheet" component={SettingsSheet} options={{ title: 'Settings' }} />
+          </Group>
+        </Navigator>
+      </PageChrome>
     </Navigation>
   );
 }
