@@ -8,7 +8,7 @@ import { Line } from '../ui/layout';
 import { Row } from '../ui/Row';
 import { ReachButtons } from './ReachButtons';
 
-const ROOM_FOR_A_NAME = 230;
+const ROOM_FOR_A_NAME = 205;
 
 /** Where the buttons would squeeze the name, as on a phone, they go below it. */
 export const ContactRow = memo(function ContactRow({ contact }: { contact: Contact }) {

@@ -4,7 +4,7 @@ import type { passwordChangeSchema, profileSchema } from '../../utils/model/acco
 import { isRefusal } from '../../utils/model/errors';
 import type { User } from '../../utils/model/people';
 import { request } from '../api/request';
-import { lockSession, rememberUser, wipeDevice } from '../session/lifecycle';
+import { leaveDevice, rememberUser } from '../session/lifecycle';
 import { sessionStore } from '../session/store';
 
 const inOrder = keyedQueue();
@@ -27,12 +27,11 @@ export const removePhoto = () => call('DELETE', '/api/me/photo');
 
 export const resendConfirmation = () => request<void>('POST', '/api/me/confirmation');
 
-export async function deleteAccount(): Promise<void> {
-  await request('DELETE', '/api/me', undefined, { timeout: 60_000 }).catch((error: unknown) => {
-    // The live socket can bring the end of the sign-in sooner than the reply, which is then thrown away.
-    const wasOvertaken = isRefusal(error, 'offline') && !sessionStore.getState().token;
-    if (!wasOvertaken) throw error;
-  });
-  await lockSession();
-  await wipeDevice();
-}
+export const deleteAccount = () =>
+  leaveDevice(() =>
+    request('DELETE', '/api/me', undefined, { timeout: 60_000 }).catch((error: unknown) => {
+      // The live socket can bring the end of the sign-in sooner than the reply, which is then thrown away.
+      const wasOvertaken = isRefusal(error, 'offline') && !sessionStore.getState().token;
+      if (!wasOvertaken) throw error;
+    }),
+  );
