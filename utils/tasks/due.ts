@@ -32,12 +32,19 @@ export function dueAtOf({ dueDay, dueTime }: TypedDue, zone: string): string | n
 export const isOverdue = ({ status, dueAt }: Pick<Task, 'status' | 'dueAt'>, now: number): boolean =>
   status === 'open' && dueAt !== null && toMs(dueAt) <= now;
 
+/** "Sat 12 Jun, 18:00" or "Sat 12 Jun": for what may be read on another day, such as paper or a push. */
+export function formatDue(dueAt: string, zone: string, pattern = 'EEE d MMM'): string {
+  const { dueDay, dueTime } = typedDue(dueAt, zone);
+  return formatDay(dueDay, pattern) + (dueTime && `, ${dueTime}`);
+}
+
 /** "today, 18:00", "tomorrow", "Sat 12 Jun, 18:00" */
 export function describeDue(dueAt: string, zone: string, now: number): string {
-  const { dueDay, dueTime } = typedDue(dueAt, zone);
-  const today = dayIn(now, zone);
-  const near = { [addDays(today, -1)]: 'yesterday', [today]: 'today', [addDays(today, 1)]: 'tomorrow' };
-  const pattern = dueDay.slice(0, 4) === today.slice(0, 4) ? 'EEE d MMM' : 'd MMM yyyy';
-  const day = near[dueDay] ?? formatDay(dueDay, pattern);
-  return dueTime ? `${day}, ${dueTime}` : day;
+  const [day, today] = [dayIn(dueAt, zone), dayIn(now, zone)];
+  const near = { [addDays(today, -1)]: "'yesterday'", [today]: "'today'", [addDays(today, 1)]: "'tomorrow'" };
+  return formatDue(
+    dueAt,
+    zone,
+    near[day] ?? (day.slice(0, 4) === today.slice(0, 4) ? undefined : 'd MMM yyyy'),
+  );
 }
