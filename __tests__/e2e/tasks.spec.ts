@@ -146,3 +146,26 @@ test('with view alone, a link opens any task, and only their own can be ticked',
   await expect(heading(page, 'Tables')).toBeVisible();
   await expect(button(page, 'Mark as done')).toBeHidden();
 });
+
+test("viewing as a member ticks nothing, and shows none of the owner's waiting ticks", async ({
+  server,
+  device,
+}) => {
+  const { owner, event, path, addMember } = await newEvent(server.url);
+  const ben = await addMember('Ben');
+  await owner.post(`${path}/tasks`, { title: 'Chairs', assigneeIds: [ben.id] });
+  const page = await device(owner, `/events/${event.id}/tasks`);
+  await page.route('**/status', (route) =>
+    route.fulfill({ status: 503, headers: { 'x-production-book': '1' } }),
+  );
+  await box(page, 'Chairs').click();
+  await expect(button(page, 'Chairs Ben Pending')).toBeVisible();
+
+  await openSection(page, 'People');
+  await button(page, /^Ben/).click();
+  await button(page, 'View as them').click();
+  await expect(button(await sections(page), /^Tasks/)).toHaveText('Tasks1');
+  await openSection(page, 'Tasks');
+  await expect(box(page, 'Chairs')).toBeDisabled();
+  await expect(box(page, 'Chairs')).not.toBeChecked();
+});
