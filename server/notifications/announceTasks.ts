@@ -1,8 +1,7 @@
 import type { EventInfo, Task } from '../../utils/model/records';
 import { taskPath } from '../../utils/reminders/paths';
+import { formatDue } from '../../utils/tasks/due';
 import { DAY } from '../../utils/time/days';
-import { formatDay } from '../../utils/time/format';
-import { clockIn, dayIn } from '../../utils/time/zone';
 import { dotted } from '../../utils/words';
 import type { Draft } from '../book/Draft';
 import type { Context } from '../context';
@@ -10,7 +9,7 @@ import { queuePush } from './push';
 
 /** With its date, since the push may be read tomorrow. */
 const describeDue = ({ dueAt }: Task, { timeZone }: EventInfo) =>
-  dueAt && `Due ${formatDay(dayIn(dueAt, timeZone), 'EEE d MMM')}, ${clockIn(dueAt, timeZone)}`;
+  dueAt && `Due ${formatDue(dueAt, timeZone)}`;
 
 /** Tells people of a task that someone else has just given them. */
 export function announceTasks(context: Context, draft: Draft): void {

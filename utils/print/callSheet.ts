@@ -2,6 +2,7 @@ import { audienceLabel } from '../access/describeAudience';
 import type { Book } from '../model/book';
 import { FORMER_MEMBER, ROLE_LABELS } from '../model/people';
 import type { Audience, Moment } from '../model/records';
+import { formatDue } from '../tasks/due';
 import { formatDay, formatEventDates, zoneCity } from '../time/format';
 import { clockIn, dayIn, productionDay } from '../time/zone';
 import { typedTimes } from '../timeline/momentTimes';
@@ -120,7 +121,7 @@ export function callSheet(book: Book, { parts, ownOnly, currentAt }: CallSheetOp
           .map((task) => [
             '☐',
             named(task.title, task.note),
-            task.dueAt && dateAndTime(task.dueAt, 'EEE d MMM'),
+            task.dueAt && formatDue(task.dueAt, zone),
             who(task.assigneeIds),
           ]),
       ),
