@@ -56,6 +56,12 @@ export class BookStore {
     return current() ?? this.loading(eventId, async () => current() ?? this.catchUp(eventId, head.epoch));
   }
 
+  /** Like `read`, but content with any book that has reached that revision, which usually saves the query. */
+  async readAtLeast(eventId: string, revision: number): Promise<EventBook | undefined> {
+    const book = this.cache.get(eventId);
+    return book && book.revision >= revision ? book : this.read(eventId);
+  }
+
   /** Runs `change` on the current book and commits what it drafted. A thrown error writes nothing. */
   write<T>(eventId: string, change: (draft: Draft) => T): Promise<T> {
     return this.writing(eventId, async () => {
@@ -112,7 +118,7 @@ export class BookStore {
     draft.base.apply(entries);
     if (draft.deletesEvent) this.cache.delete(draft.eventId);
     else this.keep(draft.base);
-    this.bus.publish('book', { eventId: draft.eventId });
+    this.bus.publish('book', { eventId: draft.eventId, revision: draft.revision });
     for (const followUp of draft.followUps) followUp();
     return true;
   }

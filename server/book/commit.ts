@@ -6,52 +6,24 @@ import type { Db } from '../database/tables';
 import type { Draft } from './Draft';
 import type { Entry } from './EventBook';
 
-/** Raises the revision only from the one that the draft was made on. This is what orders all writers. */
-async function claimRevision(trx: Db, draft: Draft): Promise<boolean> {
-  const { ownerId, inviteCode } = draft.event;
-  const row = { revision: draft.revision, inviteCode };
-  // Not `draft.base.revision`: the cached book moves on whenever this process hears of another's write.
-  const from = draft.revision - 1;
-  if (from === 0) {
-    await lockOwnUser(trx, ownerId);
-    await trx
-      .insertInto('events')
-      .values({ id: draft.eventId, epoch: draft.base.epoch, ownerId, ...row })
-      .execute();
-    return true;
-  }
-  const { numUpdatedRows } = await trx
-    .updateTable('events')
-    .set(draft.event === draft.base.event ? { revision: draft.revision } : row)
-    .where('id', '=', draft.eventId)
-    .where('revision', '=', from)
-    .executeTakeFirst();
-  if (numUpdatedRows === 0n) return false;
-  const changesOwner = draft.changesOf('event').some(({ before }) => before?.ownerId !== ownerId);
-  if (changesOwner) await handOver(trx, draft.eventId, ownerId);
-  return true;
+async function insertEvent(trx: Db, { event, base }: Draft): Promise<void> {
+  const { id, ownerId } = event;
+  await lockOwnUser(trx, ownerId);
+  await trx
+    .insertInto('events')
+    .values({ id, ownerId, epoch: base.epoch, revision: 0, inviteCode: null })
+    .execute();
 }
 
-/** A deleted account is a member until its job has reached this event. Events are locked before accounts. */
-async function handOver(trx: Db, eventId: string, ownerId: string): Promise<void> {
-  if (!(await lockUser(trx, ownerId)))
+async function indexEvent(trx: Db, draft: Draft): Promise<void> {
+  const [change] = draft.changesOf('event');
+  if (!change) return;
+  const { id, ownerId, inviteCode } = draft.event;
+  const isHandedOver = change.before !== undefined && change.before.ownerId !== ownerId;
+  // A deleted account is a member until its job has reached this event. Events are locked before accounts.
+  if (isHandedOver && !(await lockUser(trx, ownerId)))
     throw new Refusal('not_found', 'This person is no longer in the event');
-  await trx.updateTable('events').set({ ownerId }).where('id', '=', eventId).execute();
-}
-
-async function saveRecords(trx: Db, eventId: string, entries: Entry[]): Promise<void> {
-  for (const chunk of inChunks(entries)) {
-    await trx
-      .insertInto('records')
-      .values(chunk.map(({ kind, id, revision, json }) => ({ eventId, kind, id, revision, data: json })))
-      .onConflict((conflict) =>
-        conflict.columns(['eventId', 'kind', 'id']).doUpdateSet((eb) => ({
-          revision: eb.ref('excluded.revision'),
-          data: eb.ref('excluded.data'),
-        })),
-      )
-      .execute();
-  }
+  await trx.updateTable('events').set({ ownerId, inviteCode }).where('id', '=', id).execute();
 }
 
 async function indexMembers(trx: Db, draft: Draft): Promise<void> {
@@ -74,20 +46,30 @@ async function indexMembers(trx: Db, draft: Draft): Promise<void> {
 }
 
 /** Writes a draft in one transaction. Null means that someone else wrote first, and nothing was written. */
-export function commit(database: Database, draft: Draft): Promise<Entry[] | null> {
+export async function commit(database: Database, draft: Draft): Promise<Entry[] | null> {
+  // Not the base's revision: the cached book moves on whenever this process hears of another's write.
+  const { eventId, revision, effects, deletesEvent } = draft;
   const entries = draft.changes.map(({ kind, id, after }): Entry => ({
     kind,
     id,
-    revision: draft.revision,
+    revision,
     record: after ?? null,
     json: after ? JSON.stringify(after) : null,
   }));
+  const write = { eventId, revision, records: entries };
+  const isRecordsOnly =
+    effects.length === 0 &&
+    !deletesEvent &&
+    !entries.some(({ kind }) => kind === 'event' || kind === 'members');
+  if (isRecordsOnly) return (await database.advance(write)) ? entries : null;
+
   return database.transaction(async (trx) => {
-    if (!(await claimRevision(trx, draft))) return null;
-    await saveRecords(trx, draft.eventId, entries);
+    if (revision === 1) await insertEvent(trx, draft);
+    if (!(await database.advance(write, trx))) return null;
+    await indexEvent(trx, draft);
     await indexMembers(trx, draft);
-    for (const effect of draft.effects) await effect(trx);
-    if (draft.deletesEvent) await trx.deleteFrom('events').where('id', '=', draft.eventId).execute();
+    for (const effect of effects) await effect(trx);
+    if (deletesEvent) await trx.deleteFrom('events').where('id', '=', eventId).execute();
     return entries;
   });
 }

@@ -19,11 +19,23 @@ export interface ChannelListener {
 
 export type Row = Record<string, string | number | null>;
 
+/** One revision of an event. A record's `json` is null for a deletion. */
+export interface BookWrite {
+  eventId: string;
+  revision: number;
+  records: readonly { kind: string; id: string; json: string | null }[];
+}
+
 /** Everything that differs between SQLite and PostgreSQL. */
 export interface Database {
   engine: 'sqlite' | 'postgres';
   db: Db;
   transaction<T>(work: (trx: Db) => Promise<T>): Promise<T>;
+  /**
+   * Stores a write if the event is at the revision before it, which is what orders all writers. Without a
+   * transaction it is one by itself.
+   */
+  advance(write: BookWrite, trx?: Db): Promise<boolean>;
   /** A transaction that no other process's `exclusively` overlaps. */
   exclusively<T>(work: (trx: Db) => Promise<T>): Promise<T>;
   /** Reads one state of the whole database, a few rows at a time, while other processes go on writing. */

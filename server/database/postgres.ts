@@ -1,10 +1,17 @@
-import { Kysely, PostgresDialect, sql, type PostgresPool, type PostgresPoolClient } from 'kysely';
+import {
+  CompiledQuery,
+  Kysely,
+  PostgresDialect,
+  sql,
+  type PostgresPool,
+  type PostgresPoolClient,
+} from 'kysely';
 import pg from 'pg';
 import { SECOND } from '../../utils/time/days';
 import { Outage } from '../Outage';
 import type { Database, Row } from './openDatabase';
 import { postgresChannel } from './postgresChannel';
-import type { Db, Tables } from './tables';
+import { REPLACING_RECORDS, type Db, type Tables } from './tables';
 
 const EXCLUSIVE_LOCK = 0x626f6f6b;
 const DISK_FULL = '53100';
@@ -14,6 +21,23 @@ const NOT_WORKING = /^(08|53|57|58|25006|25P03)/;
 // Every bigint here is a time, a size or a count, all far below 2^53.
 pg.types.setTypeParser(pg.types.builtins.INT8, Number);
 pg.types.setTypeParser(pg.types.builtins.NUMERIC, Number);
+
+/** One round trip, however many records. They travel as lines, since JSON holds no line break and needs no escaping then. */
+const ADVANCE = `
+  with claimed as (update events set revision = $2 where id = $1 and revision = $2::bigint - 1 returning id)
+  insert into records ("eventId", kind, id, revision, data)
+  select claimed.id, kind, written.id, $2, nullif(data, 'null') from claimed,
+    unnest(string_to_array($3, E'\\n'), string_to_array($4, E'\\n'), string_to_array($5, E'\\n')) as written (kind, id, data)
+  ${REPLACING_RECORDS}`;
+
+const statementNames = new Map<string, string>();
+
+/** Each connection plans a named statement once. Those with long lists of values vary too much to keep. */
+function nameOf(text: string, values: unknown[]): string | undefined {
+  const isWorthKeeping = values.length > 0 && values.length <= 10 && statementNames.size < 300;
+  if (isWorthKeeping && !statementNames.has(text)) statementNames.set(text, `s${statementNames.size}`);
+  return statementNames.get(text);
+}
 
 /** Tells a database that is not working from a statement that it refused, and drops the connection. */
 const reportingOutages = (pool: pg.Pool): PostgresPool => ({
@@ -26,7 +50,7 @@ const reportingOutages = (pool: pg.Pool): PostgresPool => ({
       // After a statement that timed out, the rollback would only wait behind it.
       if (outage) throw outage;
       try {
-        return await client.query(text, values);
+        return await client.query({ text, values, name: nameOf(text, values) });
       } catch (error) {
         const code = error instanceof pg.DatabaseError ? String(error.code) : undefined;
         if (code && !NOT_WORKING.test(code)) throw error;
@@ -69,6 +93,15 @@ export function openPostgres(connectionString: string, onError: (error: unknown)
     engine: 'postgres',
     db,
     transaction: (work) => db.transaction().execute(work),
+    async advance({ eventId, revision, records }, trx = db) {
+      const columns = (['kind', 'id', 'json'] as const).map((field) =>
+        records.map((record) => String(record[field])).join('\n'),
+      );
+      const { numAffectedRows } = await trx.executeQuery(
+        CompiledQuery.raw(ADVANCE, [eventId, revision, ...columns]),
+      );
+      return Boolean(numAffectedRows);
+    },
     exclusively: (work) =>
       db.transaction().execute(async (trx) => {
         await sql`select pg_advisory_xact_lock(${EXCLUSIVE_LOCK})`.execute(trx);

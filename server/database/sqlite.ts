@@ -3,8 +3,9 @@ import { dirname } from 'node:path';
 import Sqlite from 'better-sqlite3';
 import { CompiledQuery, Kysely, sql, SqliteDialect, type Driver } from 'kysely';
 import { LRUCache } from 'lru-cache';
-import type { Database, Row } from './openDatabase';
-import type { Db, Tables } from './tables';
+import type { BookWrite, Database, Row } from './openDatabase';
+import { sharingCommits } from './sharingCommits';
+import { REPLACING_RECORDS, type Db, type Tables } from './tables';
 
 /** A transaction that reads first and writes later would otherwise fail at once when another process writes. */
 class ImmediateDialect extends SqliteDialect {
@@ -15,6 +16,16 @@ class ImmediateDialect extends SqliteDialect {
     };
     return driver;
   }
+}
+
+const CLAIM = 'update events set revision = ? where id = ? and revision = ?';
+const SAVE = `insert into records ("eventId", kind, id, revision, data) values (?, ?, ?, ?, ?) ${REPLACING_RECORDS}`;
+
+async function advance({ eventId, revision, records }: BookWrite, trx: Db): Promise<boolean> {
+  const run = (text: string, ...values: unknown[]) => trx.executeQuery(CompiledQuery.raw(text, values));
+  if (!(await run(CLAIM, revision, eventId, revision - 1)).numAffectedRows) return false;
+  for (const { kind, id, json } of records) await run(SAVE, eventId, kind, id, revision, json);
+  return true;
 }
 
 export function openSqlite(path: string): Database {
@@ -40,7 +51,7 @@ export function openSqlite(path: string): Database {
       },
     }),
   });
-  const transaction = <T>(work: (trx: Db) => Promise<T>) => db.transaction().execute(work);
+  const transaction = sharingCommits(db, file);
 
   async function* rowsOf(table: string): AsyncGenerator<Row> {
     yield* file.prepare<[], Row>(`select * from "${table}"`).iterate();
@@ -50,6 +61,7 @@ export function openSqlite(path: string): Database {
     engine: 'sqlite',
     db,
     transaction,
+    advance: (write, trx) => (trx ? advance(write, trx) : transaction((own) => advance(write, own))),
     exclusively: transaction,
     snapshot: (work) =>
       db.connection().execute(async (connection) => {

@@ -57,3 +57,5 @@ export interface Migration {
   /** Statements that both engines accept. */
   statements: string[];
 }
+
+export const REPLACING_RECORDS = `on conflict ("eventId", kind, id) do update set revision = excluded.revision, data = excluded.data`;

@@ -11,7 +11,7 @@ import type { Channel, Database } from '../database/openDatabase';
  * database. A feature adds its own topics by augmenting this interface.
  */
 export interface Topics {
-  book: { eventId: string };
+  book: { eventId: string; revision: number };
   /** Some of this user's sign-ins ended. */
   sessions: { userId: string };
   /** Heard only in this process: wake-ups may have been missed. */
@@ -22,6 +22,9 @@ type Listener = (payload: never) => unknown;
 
 /** Keeps a NOTIFY under PostgreSQL's 8,000 bytes. */
 const NOTES_PER_NOTIFY = 25;
+
+/** After a NOTIFY, in milliseconds: the first write of a burst is told at once, and the rest together. */
+const PAUSE = 10;
 
 /** Reaches this process at once and, on PostgreSQL, the others a moment later. */
 export class Bus {
@@ -85,6 +88,7 @@ export class Bus {
         for (const chunk of inChunks(notes, NOTES_PER_NOTIFY))
           await channel.send(`["${this.origin}",${chunk.join(',')}]`);
         failures = 0;
+        await sleep(PAUSE);
       } catch (err) {
         this.log.warn({ err }, 'could not wake other processes');
         if (!this.channel) break;

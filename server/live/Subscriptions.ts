@@ -31,7 +31,8 @@ export const sendFrame = (socket: WebSocket, frame: Frame): void => sendText(soc
 export class Subscriptions {
   private readonly byEvent = new Map<string, Map<WebSocket, Subscription>>();
   private readonly inOrder = keyedQueue();
-  private readonly waiting = new Set<string>();
+  /** By event: the revision that the next refresh must reach. */
+  private readonly waiting = new Map<string, number>();
   private readonly preparations: ((eventId: string) => Promise<void>)[] = [];
 
   constructor(private readonly books: BookStore) {}
@@ -69,13 +70,16 @@ export class Subscriptions {
     if (subscriptions?.size === 0) this.byEvent.delete(eventId);
   }
 
-  /** Brings every listener up to date. Calls that pile up behind a running one share the next. */
-  async refresh(eventId: string): Promise<void> {
-    if (!this.has(eventId) || this.waiting.has(eventId)) return;
-    this.waiting.add(eventId);
+  /** Brings every listener to that revision or, without one, up to date. Calls that pile up share one turn. */
+  async refresh(eventId: string, revision = Infinity): Promise<void> {
+    if (!this.has(eventId)) return;
+    const queued = this.waiting.get(eventId);
+    this.waiting.set(eventId, Math.max(revision, queued ?? 0));
+    if (queued !== undefined) return;
     await this.inOrder(eventId, async () => {
+      const wanted = this.waiting.get(eventId) ?? Infinity;
       this.waiting.delete(eventId);
-      const book = await this.books.read(eventId);
+      const book = await this.books.readAtLeast(eventId, wanted);
       for (const subscription of this.byEvent.get(eventId)?.values() ?? [])
         this.update(subscription, book, false);
     });

@@ -96,7 +96,7 @@ export const liveFeature: Feature = (api, context) => {
   const { bus, live, jobs } = context;
   api.app.get('/api/live', { websocket: true }, (socket) => serveSocket(context, socket));
 
-  bus.on('book', ({ eventId }) => live.refresh(eventId));
+  bus.on('book', ({ eventId, revision }) => live.refresh(eventId, revision));
   bus.on('sessions', ({ userId }) =>
     dropSignedOut(
       context,
