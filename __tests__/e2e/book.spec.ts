@@ -255,3 +255,19 @@ test('signing in: a wrong password, no network, and a forgotten password', async
   await expect(heading(page, 'No events yet')).toBeVisible();
   await signIn(await device(), email, 'a brand new one');
 });
+
+test('confirming an address in another browser keeps the password and the other sign-ins', async ({
+  server,
+  device,
+}) => {
+  const ada = await signUp(server.url, 'Ada');
+  const link = new RegExp(`${ada.email}: (\\S+for=prove)`);
+  await expect.poll(server.output).toMatch(link);
+  const page = await device(undefined, link.exec(server.output())[1]);
+  await inspect(page, 'confirm-address');
+  await button(page, 'Sign in to confirm').click();
+  await signIn(page, ada.email);
+  await button(page, 'Continue').click();
+  await expect(text(page, 'Your address is confirmed')).toBeVisible();
+  expect(await ada.get('/api/me')).toMatchObject({ emailProven: true, hasPassword: true });
+});

@@ -1,5 +1,6 @@
 import { useDraft } from '../../hooks/useDraft';
 import { notify } from '../../hooks/useNotices';
+import { openPath } from '../../hooks/usePreference';
 import { spendMagicLink, useUser } from '../../hooks/useSession';
 import { magicLinkUseSchema, passwordChangeSchema } from '../../utils/model/accountSchemas';
 import type { ScreenProps } from '../shell/routes';
@@ -25,6 +26,32 @@ export function MagicLinkScreen({ route, navigation }: ScreenProps<'MagicLink'>)
       if (user && navigation.isFocused()) navigation.goBack();
     });
 
+  if (purpose === 'prove' && !user) {
+    const signInFirst = () => {
+      openPath(`/magic-link?token=${encodeURIComponent(token)}&for=prove`);
+      navigation.goBack();
+    };
+    return (
+      <AuthFrame
+        title="Confirm your address"
+        submit={{ label: 'Sign in to confirm', run: signInFirst, busy: false }}
+        failure={draft.failure}
+        alternatives={
+          <>
+            <Text kind="small" tone="muted">
+              Did someone else sign up with your address? Take the account: their password and sign-ins end.
+            </Text>
+            <Button label="Continue without a password" onPress={submit} busy={draft.busy} />
+          </>
+        }
+      >
+        <Text tone="muted">
+          Sign in with the password that you chose, and your address is confirmed next.
+        </Text>
+      </AuthFrame>
+    );
+  }
+
   const title = isReset
     ? 'Choose a new password'
     : purpose === 'prove'
@@ -41,12 +68,6 @@ export function MagicLinkScreen({ route, navigation }: ScreenProps<'MagicLink'>)
     >
       {user && (
         <Text tone="muted">{`You are signed in as ${user.email}. A link for another address replaces that account on this device, with anything it has not sent.`}</Text>
-      )}
-      {!user && purpose === 'prove' && (
-        <Text tone="muted">
-          You are not signed in here. Continuing signs your other devices out and clears your password, in
-          case a stranger set it. To keep both, open this link where you signed up.
-        </Text>
       )}
       {isReset && (
         <TextField
