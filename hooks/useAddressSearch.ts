@@ -27,7 +27,7 @@ export function useAddressSearch() {
       else search?.cancel();
     },
     /** Undefined where there is nothing to search with. */
-    find: search && ((address: string) => search.now(address.trim())),
+    find: search && ((address: string) => (address.trim() ? search.now(address.trim()) : search.cancel())),
     dismiss: () => search?.cancel(),
   };
 }

@@ -1,4 +1,5 @@
-import { useEffect, useMemo } from 'react';
+import debounce from 'lodash.debounce';
+import { useEffect, useMemo, useSyncExternalStore } from 'react';
 import { pinStore, refreshPins, type Sighting } from '../lib/location/pins';
 import type { Member } from '../utils/model/people';
 import { isStale } from '../utils/places/describePosition';
@@ -17,6 +18,18 @@ export interface Teammate extends Sighting {
   isStale: boolean;
 }
 
+const REDRAW_EVERY = 500;
+
+/** A large crew moves many times a second, which needs no redraw each. */
+function onPinsChanged(changed: () => void): () => void {
+  const atMostSoOften = debounce(changed, REDRAW_EVERY, { leading: true, maxWait: REDRAW_EVERY });
+  const unsubscribe = pinStore.subscribe(atMostSoOften);
+  return () => {
+    unsubscribe();
+    atMostSoOften.cancel();
+  };
+}
+
 /** Those who are sharing, by name. `isKnown` is false until the server has said who they are. */
 export function useTeamMap(): { teammates: Teammate[]; isKnown: boolean } {
   const event = useEvent();
@@ -24,7 +37,7 @@ export function useTeamMap(): { teammates: Teammate[]; isKnown: boolean } {
   const online = useOnline();
   const minute = useNow();
   const now = useNow(10 * SECOND);
-  const pins = pinStore(({ events }) => events[event.id]);
+  const pins = useSyncExternalStore(onPinsChanged, () => pinStore.getState().events[event.id]);
   const isOpen = isSharingOpen(event, now);
 
   // Live frames do the work. This mends a lost frame and a clock that was corrected.

@@ -28,7 +28,11 @@ function toFields({ name, note, ...place }: Values) {
   const read = parsePoint(place.pin);
   if ('problem' in read) throw new Refusal('invalid', read.problem, 'pin');
   if (isPinInDoubt(place))
-    throw new Refusal('invalid', 'The address changed. Keep, move or remove the pin before saving.');
+    throw new Refusal(
+      'invalid',
+      'The address changed. Keep, move or remove the pin before saving.',
+      'pinnedAddress',
+    );
   return { ...fields, ...read.point };
 }
 

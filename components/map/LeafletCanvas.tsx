@@ -13,8 +13,9 @@ import { layerOf, PIN_SHAPES, spokenName, type CanvasProps, type Pin } from './m
 import { PinMark } from './PinMark';
 
 const MAX_ZOOM = 19;
+const TILE_SIZE = 256;
 /** In pixels, so that the outermost labels fit on a small map too. */
-const ROOM_FOR_LABELS: L.PointTuple = [60, 40];
+const ROOM_FOR_LABELS: L.PointTuple = [56, 56];
 const CREDIT =
   '<a href="https://www.openstreetmap.org/copyright" target="_blank" rel="noreferrer">© OpenStreetMap contributors</a>';
 
@@ -80,6 +81,7 @@ export function LeafletCanvas({
   initialBounds,
   onReady,
   onGesture,
+  onScale,
   onPinPress,
   onPlace,
 }: CanvasProps) {
@@ -109,6 +111,7 @@ export function LeafletCanvas({
         padding: ROOM_FOR_LABELS,
         maxZoom: MAX_ZOOM - 2,
       });
+    created.on('zoomend', () => onScale((TILE_SIZE * 2 ** created.getZoom()) / 360));
     show(initialBounds);
     setMap(created);
     onReady({ show, zoomBy: (steps) => void created.setZoom(created.getZoom() + steps) });

@@ -8,7 +8,7 @@ export function ListAndMap({ map, children }: { map: ReactNode; children: ReactN
   const { width, height } = useWindowDimensions();
   const isWide = useLayout() === 'sidebar' || width > height;
   return (
-    <Column fill gap={12} style={isWide && styles.wide}>
+    <Column gap={12} style={[styles.both, isWide && styles.wide]}>
       {map ? <View style={styles.map}>{map}</View> : null}
       <Column gap={12} style={styles.list}>
         {children}
@@ -18,6 +18,8 @@ export function ListAndMap({ map, children }: { map: ReactNode; children: ReactN
 }
 
 const styles = StyleSheet.create({
+  // Inside a scrolling page this is its least height, so that large text and notices cannot squeeze it away.
+  both: { flexGrow: 1, flexShrink: 1, flexBasis: 360, minHeight: 0 },
   wide: { flexDirection: 'row-reverse' },
   map: { flex: 5, minWidth: 0, minHeight: 0 },
   list: { flex: 4, minWidth: 0, minHeight: 0 },

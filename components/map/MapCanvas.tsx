@@ -12,12 +12,20 @@ export const canDrawMap = (): boolean =>
   Platform.OS !== 'android' || Constants.expoConfig?.extra?.hasGoogleMapsKey === true;
 
 const TIME_TO_DRAW = 500;
+const ROOM_FOR_LABELS = 1.6;
 
 const regionOf = ({ minLat, maxLat, minLng, maxLng }: Bounds): Region => ({
   latitude: (minLat + maxLat) / 2,
   longitude: (minLng + maxLng) / 2,
   latitudeDelta: maxLat - minLat,
   longitudeDelta: maxLng - minLng,
+});
+
+/** MapKit rejects a region that is larger than the world. */
+const enlarged = (region: Region, factor: number): Region => ({
+  ...region,
+  latitudeDelta: Math.min(region.latitudeDelta * factor, 120),
+  longitudeDelta: Math.min(region.longitudeDelta * factor, 300),
 });
 
 function PinMarker({ pin, onPress }: { pin: Pin; onPress?(id: string): void }) {
@@ -53,24 +61,23 @@ export function MapCanvas({
   initialBounds,
   onReady,
   onGesture,
+  onScale,
   onPinPress,
   onPlace,
 }: CanvasProps) {
   const map = useRef<MapView>(null);
-  const [initialRegion] = useState(() => regionOf(initialBounds));
+  const [initialRegion] = useState(() => enlarged(regionOf(initialBounds), ROOM_FOR_LABELS));
   const shown = useRef(initialRegion);
+  const width = useRef(0);
   const { isDark } = usePalette();
 
-  const show = (bounds: Bounds) => map.current?.animateToRegion(regionOf(bounds), 0);
-  const zoomBy = (steps: number) =>
-    map.current?.animateToRegion(
-      {
-        ...shown.current,
-        latitudeDelta: Math.min(shown.current.latitudeDelta / 2 ** steps, 120),
-        longitudeDelta: Math.min(shown.current.longitudeDelta / 2 ** steps, 300),
-      },
-      0,
-    );
+  const moveTo = (region: Region) => map.current?.animateToRegion(region, 0);
+  const show = (bounds: Bounds) => moveTo(enlarged(regionOf(bounds), ROOM_FOR_LABELS));
+  const zoomBy = (steps: number) => moveTo(enlarged(shown.current, 2 ** -steps));
+  function settle(region: Region): void {
+    shown.current = region;
+    onScale(width.current / region.longitudeDelta);
+  }
 
   return (
     <MapView
@@ -84,7 +91,11 @@ export function MapCanvas({
       toolbarEnabled={false}
       moveOnMarkerPress={false}
       onMapReady={() => onReady({ show, zoomBy })}
-      onRegionChangeComplete={(region) => (shown.current = region)}
+      onLayout={({ nativeEvent }) => {
+        width.current = nativeEvent.layout.width;
+        settle(shown.current);
+      }}
+      onRegionChangeComplete={settle}
       onTouchMove={onGesture}
       onPanDrag={onGesture}
       onPress={({ nativeEvent: { coordinate } }) =>

@@ -1,17 +1,23 @@
 import { mdiMapOutline } from '@mdi/js';
 import { useState } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
 import { useIsViewingAs } from '../../hooks/useBook';
 import { useTeamMap } from '../../hooks/useTeamMap';
 import { useVenues } from '../../hooks/useVenues';
-import { count } from '../../utils/words';
+import { ROLE_LABELS } from '../../utils/model/people';
+import { count, matcher } from '../../utils/words';
 import { useGo } from '../shell/useGo';
 import { Banner } from '../ui/Banner';
 import { Page } from '../ui/Page';
+import { SearchField } from '../ui/SearchField';
 import { ListAndMap } from './ListAndMap';
 import { canDrawMap, PinMap } from './PinMap';
 import { teamPins, venuePins } from './pins';
 import { SharingSwitch } from './SharingSwitch';
 import { TeamList } from './TeamList';
+
+/** A shorter list is quicker to read than to search. */
+const SEARCH_FROM = 6;
 
 export function MapScreen() {
   const { teammates, isKnown } = useTeamMap();
@@ -19,11 +25,20 @@ export function MapScreen() {
   const isViewingAs = useIsViewingAs();
   const go = useGo();
   // A new object for each press, so that pressing the same person again brings the map back to them.
-  const [choice, setChoice] = useState<{ id: string }>();
-  const chosen = teammates.find(({ id }) => id === choice?.id);
+  const [choice, setChoice] = useState<{ id?: string }>();
+  const [query, setQuery] = useState('');
+  const matches = matcher(query);
+  const found = teammates.filter(({ member }) => matches(member.displayName, ROLE_LABELS[member.role]));
+  const isFiltered = found.length < teammates.length;
+  // On a phone the keyboard covers the list, so a search that leaves one person shows them on the map.
+  const chosen = isFiltered && found.length === 1 ? found[0] : found.find(({ id }) => id === choice?.id);
   const hasMap = canDrawMap();
 
   const choose = (id: string) => setChoice({ id });
+  function search(words: string): void {
+    setQuery(words);
+    setChoice({});
+  }
   const pressPin = (id: string) =>
     placed.some((venue) => venue.id === id) ? go.sheet('venues', 'venue', id) : choose(id);
 
@@ -32,35 +47,43 @@ export function MapScreen() {
       title="Map"
       subtitle={teammates.length > 0 && `${count(teammates.length, 'person', 'people')} sharing`}
     >
-      {!isViewingAs && <SharingSwitch />}
-      {!hasMap && (
-        <Banner
-          icon={mdiMapOutline}
-          text="This build of the app has no Google Maps key, so it lists people without drawing a map."
-        />
-      )}
-      <ListAndMap
-        map={
-          hasMap && (
-            <PinMap
-              label="Team map"
-              pins={[...venuePins(placed), ...teamPins(teammates, chosen?.id)]}
-              focus={chosen && [chosen]}
-              refocus={choice}
-              onPinPress={pressPin}
-              onShowAll={() => setChoice(undefined)}
-              style={{ flex: 1 }}
-            />
-          )
-        }
-      >
-        <TeamList
-          teammates={teammates}
-          isKnown={isKnown}
-          chosenId={chosen?.id}
-          onChoose={hasMap ? choose : undefined}
-        />
-      </ListAndMap>
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+        {!isViewingAs && <SharingSwitch />}
+        {!hasMap && (
+          <Banner
+            icon={mdiMapOutline}
+            text="This build of the app has no Google Maps key, so it lists people without drawing a map."
+          />
+        )}
+        {(teammates.length >= SEARCH_FROM || query !== '') && (
+          <SearchField label="Find a person" value={query} onChange={search} />
+        )}
+        <ListAndMap
+          map={
+            hasMap && (
+              <PinMap
+                label="Team map"
+                pins={[...venuePins(placed), ...teamPins(found, chosen?.id)]}
+                focus={chosen ? [chosen] : isFiltered && found.length > 0 ? found : undefined}
+                refocus={choice}
+                onPinPress={pressPin}
+                onShowAll={() => search('')}
+                style={{ flex: 1 }}
+              />
+            )
+          }
+        >
+          <TeamList
+            teammates={found}
+            isFiltered={isFiltered}
+            isKnown={isKnown}
+            chosenId={chosen?.id}
+            onChoose={hasMap ? choose : undefined}
+          />
+        </ListAndMap>
+      </ScrollView>
     </Page>
   );
 }
+
+const styles = StyleSheet.create({ content: { flexGrow: 1, gap: 12 } });

@@ -8,6 +8,7 @@ import { Card, Column } from '../ui/layout';
 import { usePalette } from '../ui/theme';
 import { canDrawMap, MapCanvas } from './MapCanvas';
 import type { Camera, CanvasProps } from './mapTypes';
+import { decluttered } from './pins';
 
 export { canDrawMap };
 
@@ -25,6 +26,7 @@ interface Props extends Pick<CanvasProps, 'label' | 'pins' | 'onPinPress' | 'onP
 export function PinMap({ focus, refocus, onShowAll, onPlace, style, ...canvas }: Props) {
   const { inset } = usePalette();
   const [camera, setCamera] = useState<Camera>();
+  const [scale, setScale] = useState(0);
   const isFollowing = useRef(true);
   const bounds = boundsAround(focus ?? canvas.pins);
   // To about 100 m, so that the map does not twitch with every step that someone takes.
@@ -59,6 +61,8 @@ export function PinMap({ focus, refocus, onShowAll, onPlace, style, ...canvas }:
     <Card style={[{ backgroundColor: inset }, style]}>
       <MapCanvas
         {...canvas}
+        pins={decluttered(canvas.pins, scale)}
+        onScale={setScale}
         initialBounds={bounds}
         onReady={setCamera}
         onGesture={letGo}

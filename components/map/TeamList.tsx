@@ -1,5 +1,4 @@
 import { mdiClockAlertOutline, mdiNavigationVariantOutline } from '@mdi/js';
-import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useOnline } from '../../hooks/useSession';
 import type { Teammate } from '../../hooks/useTeamMap';
@@ -7,23 +6,21 @@ import { useVenues } from '../../hooks/useVenues';
 import { ROLE_LABELS } from '../../utils/model/people';
 import { formatAge, whereabouts } from '../../utils/places/describePosition';
 import { formatPoint } from '../../utils/places/point';
-import { dotted, matcher } from '../../utils/words';
+import { dotted } from '../../utils/words';
 import { Avatar } from '../ui/Avatar';
 import { IconButton } from '../ui/Button';
 import { GroupedList } from '../ui/GroupedList';
 import { Column } from '../ui/layout';
 import { Row } from '../ui/Row';
-import { SearchField } from '../ui/SearchField';
 import { Tag } from '../ui/Tag';
 import { Text } from '../ui/Text';
 import { useNavigate } from '../venues/useNavigate';
 
-/** A shorter list is quicker to read than to search. */
-const SEARCH_FROM = 6;
-
 interface Props {
   teammates: Teammate[];
   isKnown: boolean;
+  /** A search has narrowed the list. */
+  isFiltered: boolean;
   chosenId: string | undefined;
   /** Undefined where there is no map. Each row then opens its position in a navigation app. */
   onChoose?(id: string): void;
@@ -40,16 +37,13 @@ function Nobody({ title, text }: { title: string; text?: string }) {
   );
 }
 
-export function TeamList({ teammates, isKnown, chosenId, onChoose }: Props) {
+export function TeamList({ teammates, isKnown, isFiltered, chosenId, onChoose }: Props) {
   const { placed } = useVenues();
   const online = useOnline();
   const { navigate, menu } = useNavigate();
-  const [query, setQuery] = useState('');
-  const matches = matcher(query);
 
   function nobody() {
-    if (teammates.length > 0)
-      return <Nobody title="No match" text="Only those who are sharing are listed." />;
+    if (isFiltered) return <Nobody title="No match" text="Only those who are sharing are listed." />;
     if (isKnown)
       return <Nobody title="Nobody is sharing yet" text="People appear here when they switch it on." />;
     if (online) return <Nobody title="Looking for the team…" />;
@@ -85,14 +79,7 @@ export function TeamList({ teammates, isKnown, chosenId, onChoose }: Props) {
 
   return (
     <>
-      {(teammates.length >= SEARCH_FROM || query !== '') && (
-        <SearchField label="Find a person" value={query} onChange={setQuery} />
-      )}
-      <GroupedList
-        entries={teammates.filter(({ member }) => matches(member.displayName, ROLE_LABELS[member.role]))}
-        renderRow={row}
-        ListEmptyComponent={nobody()}
-      />
+      <GroupedList nestedScrollEnabled entries={teammates} renderRow={row} ListEmptyComponent={nobody()} />
       {menu}
     </>
   );

@@ -9,7 +9,7 @@ export interface Pin extends Point {
   detail?: string;
   isStale?: boolean;
   isChosen?: boolean;
-  /** Drawn without its words, where there are too many to read. */
+  /** Drawn without its words, which would cover a neighbour. */
   isSmall?: boolean;
 }
 
@@ -18,7 +18,7 @@ export interface Camera {
   zoomBy(steps: number): void;
 }
 
-/** What the phones' map and the browser's map both take. The callbacks may change on every render. */
+/** What the phones' map and the browser's map both take. */
 export interface CanvasProps {
   label: string;
   pins: Pin[];
@@ -27,6 +27,8 @@ export interface CanvasProps {
   onReady(camera: Camera): void;
   /** The person moved the map themselves. */
   onGesture(): void;
+  /** How many dp a degree of longitude now takes. */
+  onScale(scale: number): void;
   onPinPress?(id: string): void;
   onPlace?(point: Point): void;
 }
@@ -36,5 +38,6 @@ export const PIN_SHAPES = { person: { height: 56, tip: 56 }, venue: { height: 68
 
 export const spokenName = ({ name, detail }: Pin): string => (detail ? `${name}, ${detail}` : name);
 
-export const layerOf = ({ kind, isChosen, isStale }: Pin): number =>
-  isChosen ? 3 : kind === 'venue' ? 0 : isStale ? 1 : 2;
+/** People lie above venues, and among each the labelled above the small. */
+export const layerOf = ({ kind, isChosen, isSmall }: Pin): number =>
+  isChosen ? 4 : (kind === 'person' ? 2 : 0) + (isSmall ? 0 : 1);

@@ -3,11 +3,10 @@ import { ROLE_LABELS } from '../../utils/model/people';
 import type { Venue } from '../../utils/model/records';
 import { formatAge } from '../../utils/places/describePosition';
 import type { Point } from '../../utils/places/point';
+import { roomForLabels, type LabelSize } from '../../utils/places/roomForLabels';
 import { dotted } from '../../utils/words';
 import type { Pin } from './mapTypes';
 
-/** More labels than this hide the map and each other. */
-const MOST_LABELS = 25;
 /** More venues than this would make the map slow. The list has them all. */
 const MOST_VENUES = 300;
 
@@ -18,7 +17,6 @@ export const venuePins = (venues: readonly (Venue & Point)[]): Pin[] =>
     name,
     lat,
     lng,
-    isSmall: venues.length > MOST_LABELS,
   }));
 
 export const teamPins = (teammates: readonly Teammate[], chosenId: string | undefined): Pin[] =>
@@ -31,5 +29,18 @@ export const teamPins = (teammates: readonly Teammate[], chosenId: string | unde
     lng,
     isStale,
     isChosen: id === chosenId,
-    isSmall: id !== chosenId && teammates.length > MOST_LABELS,
   }));
+
+const LABELS: Record<Pin['kind'], LabelSize> = {
+  person: { width: 190, height: 50 },
+  venue: { width: 130, height: 50 },
+};
+
+/** Shrinks the pins that would cover their own kind. Zooming in or choosing one brings its words back. */
+export function decluttered(pins: readonly Pin[], scale: number): Pin[] {
+  return (['venue', 'person'] as const).flatMap((kind) => {
+    const alike = pins.filter((pin) => pin.kind === kind);
+    const labelled = roomForLabels(alike, scale, LABELS[kind]);
+    return alike.map((pin) => ({ ...pin, isSmall: !pin.isChosen && !labelled.has(pin) }));
+  });
+}

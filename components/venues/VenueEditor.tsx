@@ -14,13 +14,15 @@ import { AddressMatches } from './AddressMatches';
 type Form = ReturnType<typeof useVenueEditor>;
 
 function PinNotice({ form }: { form: Form }) {
+  const { field, values } = form.editor.draft;
   if (form.isInDoubt) {
+    const { error } = field('pinnedAddress');
     return (
       <Banner
-        mood="warning"
+        mood={error ? 'danger' : 'warning'}
         icon={mdiMapMarkerAlertOutline}
-        text="This pin was set for the earlier address. Is it still right?"
-        action={{ label: 'Keep pin', onPress: () => form.setPin(form.editor.draft.values.pin) }}
+        text={error ?? 'This pin was set for the earlier address. Is it still right?'}
+        action={{ label: 'Keep pin', onPress: () => form.setPin(values.pin) }}
       />
     );
   }
@@ -88,10 +90,12 @@ export function VenueEditor({ id }: { id?: string }) {
       <Column gap={10}>
         <TextField
           label="Address"
-          hint={search.searchesAsYouType ? 'Choose a match to place the pin' : undefined}
+          hint={search.searchesAsYouType ? 'Matches appear as you type' : undefined}
           autoCorrect={false}
           {...field('address')}
           onChange={changeAddress}
+          enterKeyHint={search.find ? 'search' : 'done'}
+          onSubmitEditing={() => search.find?.(values.address)}
         />
         <AddressMatches
           search={search}

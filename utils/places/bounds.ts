@@ -10,18 +10,15 @@ export interface Bounds {
 
 /** About 300 m, so that a single pin is shown with its street. */
 const LEAST_SPAN = 0.003;
-/** Room for the labels of the outermost pins, as a share of the span. */
-const MARGIN = 0.25;
 
 const WORLD: Bounds = { minLat: -45, maxLat: 65, minLng: -120, maxLng: 140 };
 
 function widen(min: number, max: number, limit: number): [number, number] {
-  const half = Math.max((max - min) * (0.5 + MARGIN), LEAST_SPAN / 2);
-  const middle = (min + max) / 2;
-  return [Math.max(middle - half, -limit), Math.min(middle + half, limit)];
+  const more = Math.max(0, LEAST_SPAN - (max - min)) / 2;
+  return [Math.max(min - more, -limit), Math.min(max + more, limit)];
 }
 
-/** What a map must show to hold these points comfortably. */
+/** What a map must show to hold these points. */
 export function boundsAround(points: readonly Point[]): Bounds {
   if (points.length === 0) return WORLD;
   const tight = getBounds([...points]);

@@ -1,5 +1,6 @@
 import { boundsAround } from '../../../utils/places/bounds';
 import { formatAge, isStale, whereabouts } from '../../../utils/places/describePosition';
+import { roomForLabels } from '../../../utils/places/roomForLabels';
 import { arrangedBy, moved } from '../../../utils/places/venueOrder';
 import { waitBeforeSending } from '../../../utils/places/whenToSend';
 import { MINUTE, SECOND } from '../../../utils/time/days';
@@ -73,6 +74,15 @@ test.each([
       true,
       true,
     ]);
+});
+
+test('a label shows where it covers no other pin, or only those at the same spot', () => {
+  const pins = [0, 1, 500, 540, 2000].map((metres) => ({ ...north(metres), metres }));
+  const labelledAt = (dpPerMetre) =>
+    [...roomForLabels(pins, dpPerMetre * 73_240, { width: 190, height: 50 })].map(({ metres }) => metres);
+  expect(labelledAt(1)).toEqual([0, 2000]);
+  expect(labelledAt(2)).toEqual([0, 500, 540, 2000]);
+  expect(labelledAt(0)).toEqual([0]);
 });
 
 test('a draft order survives venues that come and go', () => {
