@@ -89,6 +89,11 @@ test('sharing shows everywhere, outlasts a reload and standing still, and stops 
     await expect.poll(sentAt, { timeout: 2000 }).not.toBe(second);
   }).toPass();
 
+  await button(page, 'All events').click();
+  await expect(text(page, 'Sharing your location with Spring Gala')).toBeVisible();
+  await button(page, /Spring Gala/).click();
+  await expect(heading(page, 'Timeline')).toBeVisible();
+
   await page.context().setOffline(true);
   await button(page, 'Stop').click();
   await expect(text(page, 'Sharing your location')).toBeHidden();
