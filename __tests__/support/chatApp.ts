@@ -7,6 +7,7 @@ const MODULES = ['service', 'store', 'keeping', 'fetching', 'reading', 'sending'
 /** Apps with the chat's service running, each seen through one event. They end with the test. */
 export function chatApps() {
   const running = [];
+  jest.doMock('@react-native-community/netinfo', () => ({ addEventListener() {} }));
   afterEach(() => Promise.all(running.splice(0).map((app) => app.kill())));
 
   async function start(url, eventId, { disk, isOffline = false } = {}) {

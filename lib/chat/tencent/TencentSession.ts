@@ -7,7 +7,7 @@ import { chatOf } from '../store';
 import { receiveFromTencent } from './arrivals';
 import { isRejectedUserSig, openSdk, type Sdk } from './openSdk';
 
-const fetchLogin = (eventId: string) => eventRequest<TencentLogin>(eventId, 'POST', '/chat/user-sig');
+const fetchLogin = (eventId: string) => eventRequest<TencentLogin>(eventId, 'POST', '/chat/user-sig', {});
 
 /** One person's login to Tencent, shared by their events. No call fails: the backend carries the chat anyway. */
 export class TencentSession {
