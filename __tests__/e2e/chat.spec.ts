@@ -121,8 +121,12 @@ test('the list follows new messages, but stands still for someone reading older 
     expect(async () => {
       await list(page).evaluate((scroller) => scroller.scrollTo({ top: 0, y: 0 }));
       await expect(said(page, words)).toBeInViewport({ timeout: 1000 });
+      // Rows are measured as they appear, which can move the list off its top again.
+      await page.evaluate(() => new Promise((idle) => requestIdleCallback(idle)));
+      expect(await list(page).evaluate((scroller) => scroller.scrollTop)).toBe(0);
     }).toPass();
   await scrollUpTo('Earlier messages');
+  await expect(said(page, 'Message 32')).toBeInViewport();
   const top = async () => Math.round((await said(page, 'Message 35').boundingBox()).y);
   const before = await top();
   await say(owner, path, 'Message 261');
@@ -133,8 +137,8 @@ test('the list follows new messages, but stands still for someone reading older 
   await expect.poll(top).toBe(before);
   await inspect(page, 'chat-older');
 
-  await scrollUpTo('The chat starts here');
-  await expect(said(page, 'Message 1')).toBeInViewport();
+  await scrollUpTo('Message 1');
+  await expect(button(page, 'Earlier messages')).toBeHidden();
   await button(page, '1 new message').click();
   await expect(said(page, 'Message 261')).toBeInViewport({ ratio: 1 });
   await expect.poll(async () => (await ben.get(`${path}/chat`)).readSeq).toBe(261);

@@ -29,11 +29,12 @@ const typeOf = (row: MessageRow) => (row.message.attachmentFileId ? 'attachment'
 function ListTop({ older, online }: { older: ReturnType<typeof useOlderMessages>; online: boolean }) {
   return (
     <View style={styles.top}>
-      {older.exist && online ? (
+      {older.exist && online && (
         <Button kind="quiet" label="Earlier messages" busy={older.busy} onPress={older.load} />
-      ) : (
+      )}
+      {older.exist && !online && (
         <Text kind="small" tone="muted" numberOfLines={2}>
-          {older.exist ? 'Earlier messages need a connection' : 'The chat starts here'}
+          Earlier messages need a connection
         </Text>
       )}
     </View>

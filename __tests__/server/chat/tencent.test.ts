@@ -1,4 +1,4 @@
-import { randomUUID } from 'node:crypto';
+import { insertUser } from '../../../server/accounts/users';
 import { newMembership } from '../../../server/people/memberships';
 import { checkUserSig, startTencentApi } from '../../standins/tencentApi';
 import { say, tencentId } from '../../support/chat';
@@ -137,11 +137,12 @@ test('a plan that has run out of accounts still lets someone be removed', async 
 test('a crowd joins and leaves in calls of at most a hundred', async () => {
   const { tencent, server } = await withTencent();
   const { event } = await newEvent(server.url);
-  const crowd = times(130, () => ({
-    ...newMembership(event.id, 'team'),
-    userId: randomUUID(),
-    status: 'active',
-  }));
+  const users = await Promise.all(
+    times(130, (index) =>
+      insertUser(server.context.db, { email: `${index}@example.com`, displayName: 'Crew', passwordHash: null, emailProven: 0 }, 0),
+    ),
+  );
+  const crowd = users.map(({ id }) => ({ ...newMembership(event.id, 'team'), userId: id, status: 'active' }));
   for (const [canChat, size] of [
     [true, 131],
     [false, 1],
