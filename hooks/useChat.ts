@@ -32,10 +32,11 @@ function useUnread(): Message[] {
 
 export const useUnreadCount = (): number => useUnread().length;
 
-/** The key of the first message that was unread when the list appeared. */
+/** The key of the first message that was unread when the list appeared, if the device has that far back. */
 export function useFirstUnread(): string | undefined {
   const [first] = useUnread();
-  return useState(first && messageKey(first))[0];
+  const beginsEarlier = useChat((chat) => hasOlder(chat) && first === chat.messages[0]);
+  return useState(first && !beginsEarlier ? messageKey(first) : undefined)[0];
 }
 
 export interface MessageRow extends ChatRow {

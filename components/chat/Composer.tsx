@@ -1,5 +1,6 @@
 import { mdiSend } from '@mdi/js';
-import { StyleSheet } from 'react-native';
+import { useRef } from 'react';
+import { StyleSheet, type TextInput } from 'react-native';
 import { useComposer } from '../../hooks/useComposer';
 import { LIMITS } from '../../utils/model/limits';
 import { count } from '../../utils/words';
@@ -30,11 +31,14 @@ function Room({ room }: { room: number }) {
 export function Composer({ onSend }: { onSend(): void }) {
   const { text, room, canSend, setText, send } = useComposer();
   const palette = usePalette();
+  const input = useRef<TextInput>(null);
 
   function submit(): void {
     if (!canSend) return;
     void send();
     onSend();
+    // In a browser the button takes the focus, which would close a phone's keyboard after every message.
+    if (text !== '') input.current?.focus();
   }
 
   return (
@@ -44,6 +48,7 @@ export function Composer({ onSend }: { onSend(): void }) {
       <Line gap={6} style={styles.line}>
         <AttachButton />
         <GrowingInput
+          ref={input}
           aria-label="Message"
           aria-invalid={room < 0}
           placeholder="Message"

@@ -1,11 +1,16 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useState, type RefObject } from 'react';
 import { Keyboard, TextInput, type TextInputProps } from 'react-native';
 
 /** A hardware keyboard leaves only a bar of shortcuts on the screen. */
 const LOWEST_KEYBOARD = 120;
 
+export interface GrowingInputProps extends TextInputProps {
+  ref: RefObject<TextInput | null>;
+  onSend(): void;
+}
+
 /** Return sends on a hardware keyboard, and starts a new line on the one on the screen. */
-export function GrowingInput({ onSend, ...input }: TextInputProps & { onSend(): void }) {
+export function GrowingInput({ onSend, ...input }: GrowingInputProps) {
   const [isOnScreen, setOnScreen] = useState(false);
   useEffect(() => {
     const listeners = [

@@ -100,7 +100,7 @@ export const MessageItem = memo(function MessageItem({
         )}
         <Column gap={2} style={[styles.body, isMine && styles.myBody]}>
           {isNamed && (
-            <Line>
+            <Line style={styles.sender}>
               <Text kind="label" numberOfLines={1} style={styles.shrinks}>
                 {displayName}
               </Text>
@@ -140,6 +140,7 @@ const styles = StyleSheet.create({
   mine: { justifyContent: 'flex-end', paddingRight: 0, paddingLeft: AVATAR },
   avatar: { width: AVATAR },
   body: { flex: 1, minWidth: 0, maxWidth: 600, alignItems: 'flex-start' },
+  sender: { maxWidth: '100%' },
   myBody: { alignItems: 'flex-end' },
   bubble: { maxWidth: '100%', borderRadius: RADIUS.card, paddingHorizontal: 12, paddingVertical: 8, gap: 4 },
   words: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end', columnGap: 12 },

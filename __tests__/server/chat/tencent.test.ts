@@ -139,7 +139,11 @@ test('a crowd joins and leaves in calls of at most a hundred', async () => {
   const { event } = await newEvent(server.url);
   const users = await Promise.all(
     times(130, (index) =>
-      insertUser(server.context.db, { email: `${index}@example.com`, displayName: 'Crew', passwordHash: null, emailProven: 0 }, 0),
+      insertUser(
+        server.context.db,
+        { email: `${index}@example.com`, displayName: 'Crew', passwordHash: null, emailProven: 0 },
+        0,
+      ),
     ),
   );
   const crowd = users.map(({ id }) => ({ ...newMembership(event.id, 'team'), userId: id, status: 'active' }));
