@@ -1,5 +1,5 @@
 import { cpSync, readFileSync, writeFileSync } from 'node:fs';
-import { join } from 'node:path';
+import { basename, join } from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, constants, gzipSync } from 'node:zlib';
 import copyPdfResources from './copyPdfResources.js';
@@ -22,6 +22,12 @@ function copyFonts() {
   }
 }
 
+/** It is useless offline, and most servers never use it. Only the SDK reads this plugin's name on the web. */
+const tencentSdk = () =>
+  filesIn(join(WEB, '_expo'))
+    .filter((file) => file.endsWith('.js') && readFileSync(file).includes('chat-network-monitor'))
+    .map((file) => `**/${basename(file)}`);
+
 async function writeServiceWorker() {
   const { generateSW } = await import('workbox-build');
   const { warnings } = await generateSW({
@@ -29,7 +35,7 @@ async function writeServiceWorker() {
     globDirectory: WEB,
     // Everything, the lazily loaded parts too: any of them may first be needed offline.
     globPatterns: ['**/*'],
-    globIgnores: ['metadata.json'],
+    globIgnores: ['metadata.json', ...tencentSdk()],
     maximumFileSizeToCacheInBytes: 16 * 1024 * 1024,
     navigateFallback: '/index.html',
     navigateFallbackDenylist: [/^\/api\//],
