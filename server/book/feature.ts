@@ -2,7 +2,12 @@ import type { Feature } from '../context';
 import { RawJson } from '../http/Api';
 import { serialiseUpdate } from './serialise';
 
-export const bookFeature: Feature = (api) => {
+export const bookFeature: Feature = (api, { books, jobs }) => {
+  // Ahead of the features that queue the work which the deletion itself calls for.
+  books.observe((draft) => {
+    if (draft.deletesEvent) draft.effect((trx) => jobs.cancelAbout(trx, draft.eventId));
+  });
+
   api.member(
     'GET /api/events/:eventId/book',
     {

@@ -67,6 +67,11 @@ export class Jobs {
     };
   }
 
+  /** Cancels the work of every kind whose payload holds this UUID. */
+  async cancelAbout(db: Db, id: string): Promise<void> {
+    await db.deleteFrom('jobs').where('payload', 'like', `%${id}%`).execute();
+  }
+
   /** Housekeeping that every process does on a timer, one run at a time. */
   every(interval: number, work: () => Promise<unknown>): void {
     this.chores.push({ every: interval, work });
