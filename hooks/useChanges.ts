@@ -1,8 +1,8 @@
-import { useMemo } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { confirmChanges } from '../lib/showDay/service';
 import { NO_SHOW_DAY, showDayStore, type ShowDay } from '../lib/showDay/store';
 import type { Moment } from '../utils/model/records';
-import { seesVenues } from '../utils/showDay/baseline';
+import { seesVenues, type Baseline } from '../utils/showDay/baseline';
 import { wasLabel, type Setting } from '../utils/showDay/describeChanges';
 import { summarise } from '../utils/showDay/summarise';
 import { useAction } from './useAction';
@@ -14,6 +14,18 @@ export function useShowDay<T>(select: (state: ShowDay) => T): T {
   const eventId = useEventId();
   const isViewingAs = useIsViewingAs();
   return showDayStore(({ events }) => select((!isViewingAs && events[eventId]) || NO_SHOW_DAY));
+}
+
+/** A press this soon after the summary changed was meant for what it said before. */
+const TIME_TO_NOTICE = 700;
+
+function useHasJustChanged(baseline: Baseline): boolean {
+  const [noticed, setNoticed] = useState(baseline);
+  useEffect(() => {
+    const timer = setTimeout(() => setNoticed(baseline), TIME_TO_NOTICE);
+    return () => clearTimeout(timer);
+  }, [baseline]);
+  return noticed !== baseline && Object.keys(noticed).length > 0;
 }
 
 /** What changed since this person's last "Got it". */
@@ -36,7 +48,12 @@ export function useChanges() {
     now,
     venueName: seesVenues(me) ? (id) => venues[id ?? '']?.name : undefined,
   };
-  return { changes, setting, gotIt: useAction(() => confirmChanges(eventId, unconfirmed)) };
+  return {
+    changes,
+    setting,
+    hasJustChanged: useHasJustChanged(baseline),
+    gotIt: useAction(() => confirmChanges(eventId, unconfirmed)),
+  };
 }
 
 /** "was 19:00" or "New", until the change is confirmed; for the owner, until everyone has confirmed it. */

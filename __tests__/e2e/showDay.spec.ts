@@ -134,7 +134,8 @@ test('an import of 300 moments is one short summary that leaves the timeline usa
   device,
 }) => {
   const { owner, path, addMember, open } = await gala(server, device);
-  const page = await open(await addMember('Ben Crew'));
+  const ben = await addMember('Ben Crew');
+  const page = await open(ben);
   const create = Array.from({ length: 300 }, (_, index) => ({
     title: `Lighting cue ${index} for the second half of the evening in the long gallery`,
     startsAt: new Date(Date.parse(at('10:00', '2031-06-13')) + index * 60_000).toISOString(),
@@ -153,4 +154,11 @@ test('an import of 300 moments is one short summary that leaves the timeline usa
   await inspect(page, 'changes-all');
   await button(list, 'Got it').click();
   await expect(summary(page)).toBeHidden();
+
+  await openSection(page, 'Timeline');
+  const his = create.slice(0, 4).map((moment) => ({ ...moment, assigneeIds: [ben.id] }));
+  await owner.post(`${path}/moments/batch`, { create: his });
+  await expect(summary(page)).toContainText('4 of your moments changed');
+  await expect(button(page, 'Got it')).toBeHidden();
+  await inspect(page, 'changes-own');
 });

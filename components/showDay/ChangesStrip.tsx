@@ -11,9 +11,11 @@ import { Text } from '../ui/Text';
 import { RADIUS, usePalette } from '../ui/theme';
 import { ChangeLine } from './ChangeLine';
 
+const MANY = 10;
+
 type Summary = ReturnType<typeof useChanges>;
 
-function AllChanges({ changes, setting, gotIt, onClose }: Summary & { onClose(): void }) {
+function AllChanges({ changes, setting, gotIt, hasJustChanged, onClose }: Summary & { onClose(): void }) {
   return (
     <Dialog
       title={headlineOf(changes)}
@@ -22,7 +24,12 @@ function AllChanges({ changes, setting, gotIt, onClose }: Summary & { onClose():
       buttons={
         <>
           <Button label="Close" onPress={onClose} />
-          <Button kind="primary" label="Got it" onPress={() => gotIt.run().then(onClose)} />
+          <Button
+            kind="primary"
+            label="Got it"
+            disabled={hasJustChanged}
+            onPress={() => gotIt.run().then(onClose)}
+          />
         </>
       }
     >
@@ -53,17 +60,23 @@ function useRoom(section: PaneKey | undefined): number {
   const isAboutTimes = section === undefined || section === 'timeline' || section === 'schedule';
   if (height / fontScale < 600) return 0;
   if (!isAboutTimes) return isNarrow ? 0 : 1;
+  if (height / fontScale < 700) return isNarrow ? 1 : 2;
   return isNarrow ? 2 : 3;
 }
 
 function Strip({ section, ...summary }: Summary & { section: PaneKey | undefined }) {
-  const { changes, setting, gotIt } = summary;
+  const { changes, setting, gotIt, hasJustChanged } = summary;
   const { warningGround } = usePalette();
   const isNarrow = useLayout() === 'stack';
   const [isOpen, setOpen] = useState(false);
-  const shown = changes.slice(0, useRoom(section));
+  const room = useRoom(section);
+  // The first few of an import say nothing that its headline does not.
+  const isImport = changes.length > MANY && changes.every(({ was, isMine }) => !was && !isMine);
+  const shown = changes.slice(0, isImport ? 0 : room);
   const more = changes.length - shown.length;
-  const isStacked = isNarrow && shown.length > 0;
+  // Nobody confirms one of their own moments unseen.
+  const canConfirm = room > 0 && !changes[shown.length]?.isMine;
+  const isStacked = isNarrow && room > 0;
   const share = isStacked && styles.share;
 
   return (
@@ -83,18 +96,19 @@ function Strip({ section, ...summary }: Summary & { section: PaneKey | undefined
       <Line>
         {more > 0 && (
           <Button
-            kind="quiet"
-            tone="warning"
-            label={shown.length > 0 ? `See ${more.toLocaleString('en')} more` : 'See changes'}
+            kind={canConfirm ? 'quiet' : 'primary'}
+            tone={canConfirm ? 'warning' : undefined}
+            label={shown.length > 0 ? `See ${more.toLocaleString('en')} more` : 'See all'}
             onPress={() => setOpen(true)}
-            style={[styles.clear, share]}
+            style={[canConfirm && styles.clear, share]}
           />
         )}
-        {shown.length > 0 && (
+        {canConfirm && (
           <Button
             kind="primary"
             big={!isNarrow}
             label="Got it"
+            disabled={hasJustChanged}
             onPress={gotIt.run}
             style={[styles.gotIt, share]}
           />

@@ -1,25 +1,37 @@
 import { formatCursor } from '../../utils/book/cursor';
 import type { Membership } from '../../utils/model/people';
-import { differs } from '../../utils/showDay/baseline';
-import { baselineFrom, isNewsTo, type LoggedWrite } from '../../utils/showDay/changeLog';
+import { isNewsTo, type LoggedWrite, type Step } from '../../utils/showDay/changeLog';
 import type { Reach, ReachReply, Receipt } from '../../utils/showDay/reach';
 import { toIso } from '../../utils/time/days';
 import type { EventBook } from '../book/EventBook';
 import type { Context } from '../context';
 import type { ChangeLog } from './ChangeLog';
-import { hasTimeline, momentsSeenBy, receiptsOf } from './receipts';
+import { hasTimeline, receiptsOf } from './receipts';
+import { Summaries } from './Summaries';
 import type { ReceiptRow } from './tables';
 
 /** Enough to tag the rows of a delay; an import is not sent again with every receipt. */
 const MOMENTS_NAMED = 50;
 
-/** For each moment of a write, the log with that moment's steps alone. */
-function historiesOf(latest: LoggedWrite, writes: readonly LoggedWrite[]): [string, LoggedWrite[]][] {
-  const histories = new Map(latest.steps.map(({ id }): [string, LoggedWrite[]] => [id, []]));
-  for (const write of writes) {
-    for (const step of write.steps) histories.get(step.id)?.push({ ...write, steps: [step] });
+const samples = new WeakMap<LoggedWrite, LoggedWrite>();
+
+/** The write with one step of each kind, which is news to the same people as all of them. */
+function sampleOf(write: LoggedWrite): LoggedWrite {
+  let sample = samples.get(write);
+  if (!sample) {
+    const kindOf = ({ before, from, to, changed }: Step) => JSON.stringify([!before, from, to, changed]);
+    const kinds = new Map(write.steps.map((step) => [kindOf(step), step]));
+    samples.set(write, (sample = { ...write, steps: [...kinds.values()] }));
   }
-  return [...histories];
+  return sample;
+}
+
+/** The log, as far as it touches the moments of one write. */
+function historyOf(latest: LoggedWrite, writes: readonly LoggedWrite[]): LoggedWrite[] {
+  const ids = new Set(latest.steps.map(({ id }) => id));
+  return writes
+    .map((write) => ({ ...write, steps: write.steps.filter(({ id }) => ids.has(id)) }))
+    .filter(({ steps }) => steps.length > 0);
 }
 
 function reachOf(
@@ -30,12 +42,12 @@ function reachOf(
 ): Reach | null {
   const members = book.list('members').filter((member) => hasTimeline(member) && member.role !== 'owner');
   const counts = (member: Membership, write: LoggedWrite) =>
-    rowOf(member).joined < write.revision && isNewsTo(member, write);
+    rowOf(member).joined < write.revision && isNewsTo(member, sampleOf(write));
   const latest = [...writes]
     .reverse()
     .find((write) => write.until > now && members.some((member) => counts(member, write)));
   if (!latest) return null;
-  const histories = historiesOf(latest, writes);
+  let summaries: Summaries | undefined;
 
   const receiptFor = (member: Membership): Receipt | [] => {
     const row = rowOf(member);
@@ -52,12 +64,8 @@ function reachOf(
       return { memberId, state: 'unreached', since: toIso((missed ?? latest).at) };
     }
     // Someone for whom it only undid a change that they had not confirmed has no "Got it" to press.
-    const find = momentsSeenBy(member, book);
-    const hasSummary = histories.some(([id, history]) => {
-      const was = baselineFrom(history, member, row, find)[id];
-      return was !== undefined && differs(member, was, find(id));
-    });
-    return hasSummary ? { memberId, state: 'stored', since: toIso(row.storedAt) } : [];
+    summaries ??= new Summaries(book, historyOf(latest, writes), now);
+    return summaries.isEmptyFor(member, row) ? [] : { memberId, state: 'stored', since: toIso(row.storedAt) };
   };
 
   const receipts = members.filter((member) => counts(member, latest)).flatMap(receiptFor);

@@ -1,4 +1,4 @@
-import { seesMoment } from '../../utils/access/access';
+import { seesMoment, type Viewer } from '../../utils/access/access';
 import { parseCursor } from '../../utils/book/cursor';
 import type { Membership } from '../../utils/model/people';
 import type { Moment } from '../../utils/model/records';
@@ -17,7 +17,7 @@ export const hasTimeline = (member: Membership | undefined): boolean =>
   member?.status === 'active' && member.perms.timeline !== 'none';
 
 export const momentsSeenBy =
-  (member: Membership, book: EventBook) =>
+  (member: Viewer, book: EventBook) =>
   (id: string): Moment | undefined => {
     const moment = book.get('moments', id);
     return moment && seesMoment(member, moment) ? moment : undefined;

@@ -12,9 +12,10 @@ export const latestOf = (change: MomentChange): Moment | Was => change.moment ??
 /** A new time is more urgent than a new moment, of which an import brings hundreds. */
 const rankOf = ({ isMine, was }: MomentChange) => (isMine ? 0 : 2) + (was ? 0 : 1);
 
-function byUrgency(a: MomentChange, b: MomentChange): number {
-  const [first, second] = [latestOf(a).startsAt + a.id, latestOf(b).startsAt + b.id];
-  return rankOf(a) - rankOf(b) || (first < second ? -1 : 1);
+export function byUrgency(a: MomentChange, b: MomentChange): number {
+  const first = latestOf(a).startsAt;
+  const second = latestOf(b).startsAt;
+  return rankOf(a) - rankOf(b) || ((first === second ? a.id < b.id : first < second) ? -1 : 1);
 }
 
 /** The net changes that still lie ahead, the viewer's own first. `find` gives only what they may see. */
