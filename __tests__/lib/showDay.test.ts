@@ -97,6 +97,7 @@ test('"Got it" holds on the other devices, live or after a time offline, and onl
   await away.setNetwork(true);
   await away.shows(['Dinner: 19:30 (was 19:15)']);
   await statesAre(show, { Ben: 'stored' });
+  expect(await show.summaryOf(ben)).toEqual(['Dinner: 19:30 (was 19:15)']);
 });
 
 test('the owner follows receipts, and confirms only what others changed', async () => {

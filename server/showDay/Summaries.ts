@@ -42,11 +42,12 @@ export class Summaries {
     return own.length === 0 && !shared.some(isShared);
   }
 
-  /** The same array for all who are told the same. */
-  of(member: Viewer, standing: Standing): MomentChange[] {
+  /** Only the first `inOrder` are sure to be in order. All who are told the same get the same array. */
+  of(member: Viewer, standing: Standing, inOrder: number): MomentChange[] {
     const { own, shared, isShared, isNamed } = this.partsFor(member, standing);
-    // Both parts are in order already, which makes the sort a merge.
-    return isNamed ? own.concat(shared.filter(isShared)).sort(byUrgency) : shared;
+    if (!isNamed) return shared;
+    const rest = shared.filter(isShared);
+    return own.concat(rest.slice(0, inOrder)).sort(byUrgency).concat(rest.slice(inOrder));
   }
 
   private partsFor(member: Viewer, standing: Standing) {

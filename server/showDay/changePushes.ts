@@ -51,7 +51,7 @@ export function startChangePushes(context: Context, log: ChangeLog) {
     const worded = new WeakMap<MomentChange[], Wording & Pick<Push, 'userIds'>>();
     const pushes: (Wording & Pick<Push, 'userIds'>)[] = [];
     for (const member of book.list('members').filter(hasTimeline)) {
-      const changes = summaries.of(member, rowOf(member));
+      const changes = summaries.of(member, rowOf(member), MOMENTS_NAMED);
       if (changes.length === 0 || worded.get(changes)?.userIds.push(member.userId as string)) continue;
       const push = { ...wordFor(member, changes, book, now), userIds: [member.userId as string] };
       worded.set(changes, push);
