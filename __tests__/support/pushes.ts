@@ -19,7 +19,7 @@ export const jobsSettled = ({ context: { db, now } }) =>
 
 /**
  * A server with both push services, standing in, for the tests of a file. Its clock only moves forward.
- * `phoneOf(person)` registers a device; its `alerts()` and `wakeUps()` are what has reached it.
+ * `phoneOf(person)` registers a device; `alerts()`, `reminders()` and `wakeUps()` are what has reached it.
  */
 export function pushServerForTests() {
   const server = {
@@ -50,6 +50,7 @@ export function pushServerForTests() {
         pushToken,
         report,
         alerts: () => service.to(pushToken).filter(({ silent }) => !silent),
+        reminders: () => service.to(pushToken).filter(({ fireAt }) => fireAt),
         wakeUps: () => service.to(pushToken).filter(({ silent }) => silent),
         tries: () => service.tries.filter(({ token }) => token === pushToken),
       };

@@ -6,7 +6,7 @@ interface NotifierListener {
   tapped(path: string): void;
   pushTokenChanged(): void;
   /** Asked of a push that arrives while the app is open. `tag` and `fireAt` name a reminder. */
-  shouldShowPush(push: { tag?: string; fireAt?: number }): boolean;
+  shouldShowPush(push: { path: string; tag: string; fireAt?: number }): boolean;
 }
 
 /** The device's notifications. */

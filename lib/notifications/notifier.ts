@@ -48,9 +48,9 @@ export const notifier: NotificationDoor = {
   listen({ tapped, pushTokenChanged, shouldShowPush }) {
     Notifications.setNotificationHandler({
       async handleNotification(notification) {
-        const data = dataOf(notification);
+        const { path, tag, fireAt } = dataOf(notification);
         // A wake-up has no path, and only a push has a tag.
-        const show = data.path !== undefined && (data.tag === undefined || shouldShowPush(data));
+        const show = path !== undefined && (tag === undefined || shouldShowPush({ path, tag, fireAt }));
         return { shouldShowBanner: show, shouldShowList: show, shouldPlaySound: show, shouldSetBadge: false };
       },
     });

@@ -1,10 +1,13 @@
 import type { Remedy } from '../../utils/reminders/obstacles';
 import { HOUR, SECOND } from '../../utils/time/days';
+import { on } from '../signals';
 import { notifier } from './notifier';
 import { report } from './report';
 import { held, reschedule } from './schedule';
 
 let refill: ReturnType<typeof setTimeout> | undefined;
+
+on('closed', () => clearTimeout(refill));
 
 /** Each reminder that rings makes room for one more. */
 function refillAfterNext(): void {

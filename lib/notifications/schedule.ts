@@ -22,8 +22,10 @@ let holding: Holding | undefined;
  */
 let armed = new Set<string>();
 
-export const held = (): Holding | undefined =>
-  holding?.userId === sessionStore.getState().user?.id ? holding : undefined;
+export function held(): Holding | undefined {
+  const { token, user } = sessionStore.getState();
+  return token && holding?.userId === user?.id ? holding : undefined;
+}
 
 const ledgerKey = () => userKey('reminders/held');
 

@@ -4,6 +4,7 @@ import { openPath } from '../preferences';
 import { restoreSession } from '../session/lifecycle';
 import { sessionStore } from '../session/store';
 import { on } from '../signals';
+import { isInView } from './inView';
 import { notifier } from './notifier';
 import { refreshQuietly } from './refresh';
 import { forgetReport } from './report';
@@ -17,9 +18,10 @@ notifier.listen({
   // On a cold start the preferences must be read before one is written.
   tapped: (path) => void restoreSession().then(() => openPath(path)),
   pushTokenChanged: refreshQuietly,
-  // The server pushes a reminder that this device has too if its report was late.
-  shouldShowPush: ({ tag, fireAt }) =>
+  shouldShowPush: ({ path, tag, fireAt }) =>
     sessionStore.getState().user !== null &&
+    !isInView(path) &&
+    // The server pushes a reminder that this device has too if its report was late.
     !held()?.reminders.some((reminder) => reminder.momentId === tag && reminder.fireAt === fireAt),
 });
 
@@ -57,7 +59,6 @@ sessionStore.subscribe(({ user }, before) => {
 // A locked book follows no edits, so its reminders could only go stale.
 on('closed', () => {
   forgetReport();
-  refreshQuietly();
   notificationStore.setState({ pushes: null, eventIds: [] });
   return Promise.all([reschedule(), notifier.dismiss()]);
 });

@@ -87,6 +87,13 @@ describe.each([
   });
 });
 
+test('a push that FCM was briefly unavailable for arrives once', async () => {
+  const { push, phone } = await crew();
+  server.fcm.answer = () => phone.tries().length === 1 && 'UNAVAILABLE';
+  await push();
+  expect([phone.tries().length, phone.alerts().length]).toEqual([2, 1]);
+});
+
 test("one device's failure repeats nothing for another", async () => {
   const world = await crew();
   const other = await server.phoneOf(world.owner, 'ios');

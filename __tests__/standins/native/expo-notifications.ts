@@ -14,7 +14,7 @@ jest.mock('expo-notifications', () => {
   };
   return {
     system,
-    ...jest.requireActual('expo-notifications/build/Notifications.types'),
+    SchedulableTriggerInputTypes: { DATE: 'date' },
     ...jest.requireActual('expo-notifications/build/NotificationChannelManager.types'),
     BackgroundNotificationTaskResult: { NewData: 0, NoData: 1, Failed: 2 },
     registerTaskAsync: jest.fn(async () => null),
