@@ -5,8 +5,8 @@ import { eventWithDocuments, onDisk } from './support';
 
 const server = serverForTests();
 
-async function sharedDocument() {
-  const gala = await eventWithDocuments(server);
+async function sharedDocument(eventFields?) {
+  const gala = await eventWithDocuments(server, eventFields);
   const client = await gala.addMember('Cleo', 'client');
   const folder = await gala.addFolder('Catering');
   const document = await gala.upload({ folderId: folder.id, visibleRoles: ['client'] });
@@ -54,7 +54,10 @@ async function tablesHolding(id) {
 
 test('deleting an event leaves none of its rows or files, and all of another event', async () => {
   const other = await sharedDocument();
-  const { owner, event, path, client, document } = await sharedDocument();
+  // Under way already, or nobody could share a position.
+  const { owner, event, path, client, document } = await sharedDocument({
+    startAt: '2020-06-10T22:00:00.000Z',
+  });
   await owner.post(`${path}/invitations`, { emails: ['late@example.com'], role: 'supplier' });
   await owner.post(`${path}/contacts`, { name: 'Florist' });
   await owner.post(`${path}/venues`, { name: 'Orangery', address: '1 Park Lane' });
@@ -64,9 +67,25 @@ test('deleting an event leaves none of its rows or files, and all of another eve
   });
   const dropped = await owner.post(`${path}/documents`, uploadForm('Old.pdf', pdf()));
   await owner.delete(`${path}/documents/${dropped.id}`);
-  const fileIds = [document.fileId, dropped.fileId];
+  const attach = async () => (await owner.post(`${path}/attachments`, uploadForm('Note.pdf', pdf()))).fileId;
+  const [attached, neverSent] = [await attach(), await attach()];
+  const { seq } = await owner.post(`${path}/messages`, {
+    clientMsgId: 'one',
+    text: 'See',
+    attachmentFileId: attached,
+  });
+  await owner.put(`${path}/chat/read`, { seq });
+  const [moment] = await owner.get(`${path}/moments`);
+  await client.put(`${path}/moments/${moment.id}/reminder`, { enabled: true, minutesBefore: 5 });
+  await owner.put(`${path}/locations/${owner.id}`, { lat: 48.8, lng: 2.3, accuracyM: 5 });
+  const fileIds = [document.fileId, dropped.fileId, attached, neverSent];
   expect(await tablesHolding(event.id)).toEqual(expect.arrayContaining(['events', 'files']));
   expect(onDisk(server, 'files')).toContain(document.fileId);
+
+  await eventually(async () => {
+    const due = server.context.db.selectFrom('jobs').select('kind').where('runAt', '<=', Date.now());
+    expect(await due.execute()).toEqual([]);
+  });
 
   await owner.delete(path, { name: GALA.name });
   await eventually(async () => {

@@ -8,8 +8,8 @@ export function onDisk(server, folder) {
   return existsSync(path) ? readdirSync(path).sort() : [];
 }
 
-export async function eventWithDocuments(server) {
-  const gala = await newEvent(server.url);
+export async function eventWithDocuments(server, eventFields?) {
+  const gala = await newEvent(server.url, eventFields);
   const { owner, path } = gala;
   return {
     ...gala,
