@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { createEvent, deleteEvent, type EventFields } from '../lib/book/events';
 import { deviceZone } from '../lib/device/deviceZone';
 import { newId } from '../lib/device/newId';
@@ -40,10 +40,16 @@ function blankValues(): EventValues {
 }
 
 export function useNewEvent() {
-  const [eventId] = useState(newId);
+  const [requestId] = useState(newId);
+  const created = useRef('');
   const [initial] = useState(blankValues);
   const draft = useDraft(formSchema, initial);
-  return { eventId, draft, save: (values: EventValues) => createEvent(eventId, toFields(values)) };
+  return {
+    draft,
+    save: async (values: EventValues) =>
+      void (created.current = await createEvent(requestId, toFields(values))),
+    createdId: () => created.current,
+  };
 }
 
 export function useEventEditor() {

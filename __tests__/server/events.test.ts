@@ -21,12 +21,13 @@ test.each([
   expect(await ada.get('/api/events')).toEqual([]);
 });
 
-test("creating with one's own id is harmless to repeat, and reaches nobody else's event", async () => {
+test("creating with a requestId is harmless to repeat, and reaches nobody else's event", async () => {
   const [ada, ben] = [await signUp(server.url, 'Ada'), await signUp(server.url, 'Ben')];
-  const event = { ...GALA, id: randomUUID() };
-  expect(await ada.post('/api/events', event)).toEqual(await ada.post('/api/events', event));
-  expect(await ada.get('/api/events')).toMatchObject([{ ...event, role: 'owner' }]);
-  expect((await ben.send('POST', '/api/events', event)).status).toBe(400);
+  const request = { ...GALA, requestId: randomUUID(), id: ben.id };
+  const event = await ada.post('/api/events', request);
+  expect(await ada.post('/api/events', request)).toEqual(event);
+  expect(await ada.get('/api/events')).toMatchObject([{ ...GALA, role: 'owner' }]);
+  expect([ben.id, request.requestId, (await ben.post('/api/events', request)).id]).not.toContain(event.id);
 });
 
 test('deleting needs the name', async () => {

@@ -22,7 +22,7 @@ export function NewEventSheet({ navigation }: ScreenProps<'NewEvent'>) {
       <FormSheet
         title="Create event"
         editor={editor}
-        onSaved={() => navigation.replace('Event', { eventId: editor.eventId })}
+        onSaved={() => navigation.replace('Event', { eventId: editor.createdId() })}
       >
         <EventFields draft={editor.draft} />
       </FormSheet>

@@ -7,9 +7,10 @@ import { openEvent } from './sync';
 
 export type EventFields = Pick<EventInfo, 'name' | 'startAt' | 'endAt' | 'timeZone' | 'color'>;
 
-export async function createEvent(id: string, fields: EventFields): Promise<void> {
-  await request('POST', '/api/events', { id, ...fields });
+export async function createEvent(requestId: string, fields: EventFields): Promise<string> {
+  const { id } = await request<EventInfo>('POST', '/api/events', { requestId, ...fields });
   await openEvent(id);
+  return id;
 }
 
 export async function joinEvent(by: { code: string } | { invitation: string }): Promise<string> {

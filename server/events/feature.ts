@@ -1,16 +1,17 @@
-import { randomUUID } from 'node:crypto';
+import { createHash, randomUUID } from 'node:crypto';
 import { eventAsSeenBy } from '../../utils/access/access';
 import { Refusal } from '../../utils/model/errors';
 import {
   eventChangeSchema,
   eventDeletionSchema,
-  eventSchema,
+  eventCreationSchema,
   inviteCodeSchema,
 } from '../../utils/model/eventSchemas';
 import type { Membership } from '../../utils/model/people';
 import type { EventInfo, EventSummary } from '../../utils/model/records';
+import { asUuid } from '../../utils/uuid';
 import { loadUser } from '../accounts/users';
-import { activeMember } from '../book/admit';
+import { admit } from '../book/admit';
 import type { Feature } from '../context';
 import type { Db } from '../database/tables';
 import { acceptInvitationsTo } from '../people/joining';
@@ -22,6 +23,14 @@ const summary = (event: EventInfo, me: Membership): EventSummary => ({
   ...eventAsSeenBy(me, event),
   role: me.role,
 });
+
+/** The same for a repeated request, yet never an id that the caller chose, which could be an account's or a file's. */
+const eventIdFor = (userId: string, requestId: string): string =>
+  asUuid(
+    createHash('sha256')
+      .update(userId + requestId)
+      .digest('hex'),
+  );
 
 /** Reads only the two records that a card needs, so a long list loads no books. */
 async function eventsOf(db: Db, userId: string): Promise<EventSummary[]> {
@@ -55,15 +64,13 @@ export const eventsFeature: Feature = (api, context) => {
 
   api.signedIn(
     'POST /api/events',
-    { summary: 'Create an event', body: eventSchema },
-    async ({ body, userId }) => {
+    { summary: 'Create an event', body: eventCreationSchema },
+    async ({ body: { requestId, ...body }, userId }) => {
       checkSpan(body);
-      const id = body.id ?? randomUUID();
-      const existing = body.id ? await books.read(id) : undefined;
+      const id = requestId ? eventIdFor(userId, requestId) : randomUUID();
+      const existing = requestId && (await books.read(id));
       if (existing) {
-        const me = activeMember(existing, userId);
-        if (!me) throw new Refusal('invalid', 'id is already in use', 'id');
-        return summary(existing.event, me);
+        return summary(existing.event, admit(existing, userId, 'member'));
       }
       const user = await loadUser(db, userId);
       return books.create(id, (draft) => {

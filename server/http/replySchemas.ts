@@ -38,6 +38,7 @@ const fieldsOf = <T>(properties: Record<keyof T, JsonSchema>): Properties => pro
 const inBook = { id: ID, eventId: ID, updatedAt: TIME };
 
 const event = fieldsOf<Model.EventInfo>({
+  id: ID,
   ...given(eventSchema),
   ownerId: ID,
   inviteCode: orNull(TEXT),

@@ -8,7 +8,6 @@ export const updatedAt = () => instant('updatedAt').required('updatedAt is requi
 const role = () => choice('Role', GUEST_ROLES);
 
 export const eventSchema = object({
-  id: id('id'),
   name: text('Name', 80),
   startAt: instant('Start').required('Start is required'),
   endAt: instant('End').required('End is required'),
@@ -16,8 +15,11 @@ export const eventSchema = object({
   color: text('Colour', 7).matches(/^#[0-9a-f]{6}$/i, 'Colour must be written as #rrggbb'),
 });
 
+/** `requestId` makes a repeated request harmless. */
+export const eventCreationSchema = eventSchema.shape({ requestId: id('requestId') });
+
 export const eventChangeSchema = eventSchema
-  .omit(['id'])
+
   .partial()
   .shape({ updatedAt: updatedAt(), moveTimeline: flag('moveTimeline') });
 

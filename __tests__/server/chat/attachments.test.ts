@@ -74,7 +74,7 @@ test('a book document keeps its audience', async () => {
 
 test("a file of the sender's other event is refused", async () => {
   const { owner, event, path } = await newEvent(server.url);
-  const other = `/api/events/${(await owner.post('/api/events', { ...event, id: undefined })).id}`;
+  const other = `/api/events/${(await owner.post('/api/events', event)).id}`;
   const document = await owner.post(`${other}/documents`, uploadForm('a.pdf', pdf()));
   for (const fileId of [await upload(owner, other), document.fileId])
     expect((await attach(owner, path, fileId)).message).toBe('The attached file is not available');
