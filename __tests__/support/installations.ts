@@ -1,6 +1,7 @@
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { DAY, HOUR, toIso } from '../../utils/time/days';
 import { createDatabase } from './postgres';
 import { startTestServer } from './server';
 
@@ -52,3 +53,6 @@ export async function download(person, path, documentId) {
   if (!response.ok) throw new Error(`Download of ${documentId}: ${response.status} ${await response.text()}`);
   return Buffer.from(await response.arrayBuffer());
 }
+
+/** The dates of an event that is under way, as sharing a position needs. */
+export const runningNow = () => ({ startAt: toIso(Date.now() - HOUR), endAt: toIso(Date.now() + 2 * DAY) });

@@ -3,7 +3,7 @@ import { rename, rm } from 'node:fs/promises';
 import { dirname } from 'node:path';
 import { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
-import { createGzip } from 'node:zlib';
+import { constants, createGzip } from 'node:zlib';
 import tar from 'tar-stream';
 import { version } from '../../package.json';
 import { appliedMigrations, tablesOf } from '../database/migrate';
@@ -79,8 +79,9 @@ export async function writeArchive(
   const partial = `${path}.${process.pid}.partial`;
   const entries = tar.pack();
   const failed = new AbortController();
-  // Most of an archive is PDFs and photos, on which harder work gains nothing.
-  const written = pipeline(entries, createGzip({ level: 1 }), createWriteStream(partial, { mode: 0o600 }), {
+  // Most of an archive is PDFs and photos, in which a search for repeats triples the time and finds none.
+  const gzip = createGzip({ strategy: constants.Z_HUFFMAN_ONLY, chunkSize: 256 * 1024 });
+  const written = pipeline(entries, gzip, createWriteStream(partial, { mode: 0o600 }), {
     signal,
   }).catch((error: unknown) => failed.abort(error));
   const add: AddEntry = async (name, size, content) => {

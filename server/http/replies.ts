@@ -1,8 +1,9 @@
 import type { SectionKind } from '../../utils/model/book';
 import { RECORD_SCHEMAS } from '../../utils/model/recordSchemas';
-import { ID, listOf, objectOf, orNull, RECORD_NAMES, ref, TEXT } from './replySchemas';
+import { ID, listOf, objectOf, orNull, RECORD_NAMES, ref, TEXT, UPLOAD } from './replySchemas';
 
 const E = '/api/events/:eventId';
+const link = objectOf({ url: TEXT });
 const signedIn = objectOf({ token: TEXT, user: ref('User') });
 
 const sectionReplies = (Object.keys(RECORD_SCHEMAS) as SectionKind[]).flatMap((kind) => {
@@ -20,6 +21,10 @@ export const REPLIES: Record<string, object> = {
   'POST /api/auth/sign-in': signedIn,
   'POST /api/auth/magic-link/use': signedIn,
   'GET /api/me': ref('User'),
+  'PATCH /api/me': ref('User'),
+  'PUT /api/me/password': ref('User'),
+  'PUT /api/me/photo': ref('User'),
+  'DELETE /api/me/photo': ref('User'),
   'GET /api/events': listOf(ref('EventSummary')),
   'POST /api/events': ref('EventSummary'),
   'POST /api/join': ref('Membership'),
@@ -33,5 +38,12 @@ export const REPLIES: Record<string, object> = {
   [`PUT ${E}/moments/:id/reminder`]: ref('ReminderChoice'),
   'PUT /api/me/device': objectOf({ pushes: { type: 'boolean' } }),
   [`PUT ${E}/tasks/:id/status`]: ref('Task'),
-  [`GET ${E}/documents/:id/link`]: objectOf({ url: TEXT }),
+  [`PUT ${E}/venues/order`]: listOf(ref('Venue')),
+  [`GET ${E}/documents/:id/link`]: link,
+  [`GET ${E}/messages`]: listOf(ref('Message')),
+  [`POST ${E}/messages`]: ref('Message'),
+  [`POST ${E}/attachments`]: objectOf({ fileId: ID, ...UPLOAD }),
+  [`GET ${E}/attachments/:fileId/link`]: link,
+  [`GET ${E}/locations`]: listOf(ref('LocationPing')),
+  [`PUT ${E}/locations/:userId`]: ref('LocationPing'),
 };

@@ -1,5 +1,6 @@
 import { convertSchema } from '@sodaru/yup-to-json-schema';
 import type { AnyObject, AnyObjectSchema, ObjectSchema } from 'yup';
+import { messageSchema, type Message } from '../../utils/chat/Message';
 import { profileSchema, signUpSchema } from '../../utils/model/accountSchemas';
 import type { Kind } from '../../utils/model/book';
 import { ERROR_STATUS } from '../../utils/model/errors';
@@ -7,6 +8,7 @@ import { eventSchema, memberChangeSchema } from '../../utils/model/eventSchemas'
 import { GUEST_ROLES, ROLES, type Membership, type User } from '../../utils/model/people';
 import type * as Model from '../../utils/model/records';
 import { RECORD_SCHEMAS } from '../../utils/model/recordSchemas';
+import { positionSchema, type LocationPing } from '../../utils/places/location';
 
 type JsonSchema = object;
 type Properties = Record<string, JsonSchema>;
@@ -34,6 +36,8 @@ const given = <Fields extends AnyObject>(schema: ObjectSchema<Fields>) =>
 
 /** Does not compile when the model has a field that is not described. */
 const fieldsOf = <T>(properties: Record<keyof T, JsonSchema>): Properties => properties;
+
+export const UPLOAD = { name: TEXT, mimeType: TEXT, sizeBytes: WHOLE };
 
 const inBook = { id: ID, eventId: ID, updatedAt: TIME };
 
@@ -148,6 +152,25 @@ export const REPLY_SCHEMAS: Properties = {
       momentId: ID,
       enabled: FLAG,
       minutesBefore: orNull(WHOLE),
+    }),
+  ),
+  Message: objectOf(
+    fieldsOf<Message>({
+      ...inBook,
+      ...given(messageSchema),
+      seq: WHOLE,
+      senderId: ID,
+      attachment: orNull(objectOf(UPLOAD)),
+      sentAt: TIME,
+    }),
+  ),
+  LocationPing: objectOf(
+    fieldsOf<LocationPing>({
+      ...given(positionSchema.omit(['shareId'])),
+      eventId: ID,
+      userId: ID,
+      at: TIME,
+      updatedAt: TIME,
     }),
   ),
   Book: {

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { FastifyBaseLogger } from 'fastify';
 import { backoff } from '../../utils/backoff';
+import { keyedQueue } from '../../utils/keyedQueue';
 import { MINUTE, SECOND } from '../../utils/time/days';
 import type { Database } from '../database/openDatabase';
 import type { Db, Tables } from '../database/tables';
@@ -32,6 +33,7 @@ export class Jobs {
   private soon: NodeJS.Timeout | undefined;
   private started = false;
   private inHand = 0;
+  private readonly claims = keyedQueue();
 
   constructor(
     private readonly database: Database,
@@ -116,7 +118,12 @@ export class Jobs {
     }, 25);
   }
 
-  private async claim(): Promise<void> {
+  /** One at a time, so that a process that dies has at most one batch in hand. */
+  private claim(): Promise<void> {
+    return this.claims('', () => this.claimBatch());
+  }
+
+  private async claimBatch(): Promise<void> {
     const room = AT_ONCE - this.inHand;
     if (room <= 0 || !this.started) return;
     const { db, claiming } = this.database;
@@ -129,10 +136,15 @@ export class Jobs {
       .where('kind', 'in', [...this.handlers.keys()])
       .orderBy('runAt')
       .limit(room);
+    // Materialised, or PostgreSQL may run the query once for each row and claim more than its limit.
     const jobs = await db
+      .with(
+        (name) => name('due').materialized(),
+        () => claiming(due),
+      )
       .updateTable('jobs')
       .set({ lockedUntil: now + LEASE })
-      .where('id', 'in', claiming(due))
+      .where('id', 'in', (eb) => eb.selectFrom('due').select('due.id'))
       .returningAll()
       .execute();
     this.inHand += jobs.length;
@@ -163,7 +175,7 @@ export class Jobs {
   }
 
   /** Waits out an outage to record that work was done, so that a restart of the database repeats none. */
-  async persist<T>(record: () => Promise<T>): Promise<T> {
+  private async persist<T>(record: () => Promise<T>): Promise<T> {
     for (let failures = 0; ; failures++) {
       try {
         return await record();

@@ -5,7 +5,7 @@ import WebSocket from 'ws';
 import { startServer } from '../../../server/startServer';
 import { ERROR_STATUS } from '../../../utils/model/errors';
 import { GALA, newEvent, pdf, uploadForm } from '../../support/client';
-import { installations } from '../../support/installations';
+import { installations, runningNow } from '../../support/installations';
 import { dice, malformedFrame, malformedRequest } from '../../support/malformed';
 
 const { empty, stopLater } = installations();
@@ -21,8 +21,7 @@ async function serveWithLog() {
 
 /** An event that is running now, with something in every section. */
 async function newWorld(url) {
-  const fromNow = (days) => new Date(Date.now() + days * 86_400_000).toISOString();
-  const { owner, path, addMember } = await newEvent(url, { startAt: fromNow(-1), endAt: fromNow(2) });
+  const { owner, path, addMember } = await newEvent(url, runningNow());
   const member = await addMember('Ben');
   await owner.post(`${path}/documents`, uploadForm('plan.pdf', pdf()));
   for (const kind of ['contacts', 'venues', 'folders', 'moments', 'tasks'])

@@ -1,6 +1,7 @@
 import fastify from 'fastify';
 import { REPLIES } from '../../../server/http/replies';
 import { client, GALA, newEvent, PASSWORD, pdf, uploadForm } from '../../support/client';
+import { runningNow } from '../../support/installations';
 import { serverForTests } from '../../support/server';
 
 const server = serverForTests();
@@ -21,7 +22,7 @@ test('every described reply belongs to a route', () => {
 
 test('real replies are as described', async () => {
   const description = await client(server.url).get('/api/openapi.json');
-  const { owner, path, addMember } = await newEvent(server.url);
+  const { owner, path, addMember } = await newEvent(server.url, runningNow());
   const supplier = await addMember('Sam', 'supplier');
   async function expectDescribed(person, method, address, body?) {
     const reply = await person.send(method, address, body);
@@ -41,6 +42,10 @@ test('real replies are as described', async () => {
   }
   await expectDescribed(owner, 'POST', `${path}/invitations`, { emails: ['a@example.com'], role: 'team' });
   await expectDescribed(owner, 'POST', '/api/auth/sign-in', { email: owner.email, password: PASSWORD });
+  const { fileId } = await expectDescribed(owner, 'POST', `${path}/attachments`, uploadForm('a.pdf', pdf()));
+  await expectDescribed(owner, 'POST', `${path}/messages`, { clientMsgId: 'm', attachmentFileId: fileId });
+  await owner.put(`${path}/locations/${owner.id}`, { lat: 1, lng: 2 });
+  expect(await expectDescribed(owner, 'GET', `${path}/locations`)).toHaveLength(1);
   for (const person of [owner, supplier])
     for (const address of ['/api/me', '/api/events', `${path}/book`])
       await expectDescribed(person, 'GET', address);

@@ -65,3 +65,21 @@ test('a change, a removal and a sign-out reach sockets wherever they are connect
   expect((await via(2, cy).send('GET', '/api/me')).code).toBe('signed_out');
   expect(await cys.closed).toBe(4401);
 });
+
+test("a write that is overtaken by another server's, just before it commits, keeps both", async () => {
+  const env = await empty();
+  const [here, there] = [await serve(env), await serve(env)];
+  const { owner, event, path } = await newEvent(here.url);
+  const elsewhere = client(there.url, owner.token);
+  const { database, books } = here.context;
+  const { advance } = database;
+  jest.spyOn(database, 'advance').mockImplementationOnce(async (write) => {
+    await elsewhere.post(`${path}/tasks`, { title: 'There' });
+    await books.read(event.id);
+    return advance(write);
+  });
+
+  await owner.post(`${path}/tasks`, { title: 'Here' });
+  for (const person of [owner, elsewhere])
+    expect((await person.get(`${path}/tasks`)).map(({ title }) => title)).toEqual(['There', 'Here']);
+});

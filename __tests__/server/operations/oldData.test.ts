@@ -1,0 +1,89 @@
+import { version } from '../../../package.json';
+import { restore } from '../../../server/commands/backup';
+import { startServer } from '../../../server/startServer';
+import { applyUpdate } from '../../../utils/book/applyUpdate';
+import { client, eventually, PASSWORD, pdf } from '../../support/client';
+import { startApp } from '../../support/device';
+import { download, installations } from '../../support/installations';
+import { readRelease, releases, withChat, writeRelease } from '../../support/releases';
+
+const { empty, stopLater } = installations();
+
+beforeAll(async () => {
+  jest.spyOn(console, 'log').mockImplementation(() => undefined);
+  if (process.env.WRITE_RELEASE) await writeRelease();
+});
+
+/** With its clock at the time of writing, so that the sign-ins of then have not expired. */
+async function serveAsOf({ at }, env) {
+  const behind = Date.now() - at;
+  return stopLater(await startServer({ env, now: () => Date.now() - behind }));
+}
+
+async function serveDataFolder(release) {
+  const env = await empty({}, 'sqlite');
+  release.copyDataTo(env.DATA_DIR);
+  return serveAsOf(release, env);
+}
+
+const asBook = (update) => {
+  const { cursor, ...book } = applyUpdate(undefined, update, null);
+  return book;
+};
+
+/** Later releases may add fields, and a restore replaces the ways in. */
+const lasting = (update) =>
+  JSON.parse(
+    JSON.stringify(asBook(update), (key, value) => (/^invit(ation|eCode)/.test(key) ? undefined : value)),
+  );
+
+async function expectWholeEvent(owner, { path, ownersBook, messages }) {
+  expect(asBook(await owner.get(`${path}/book`))).toMatchObject(lasting(ownersBook));
+  expect(await owner.get(`${path}/messages`)).toMatchObject(messages);
+  expect(await download(owner, path, ownersBook.documents[0].id)).toEqual(pdf());
+  const [{ id, updatedAt }] = ownersBook.moments;
+  expect(await owner.patch(`${path}/moments/${id}`, { title: 'Edited', updatedAt })).toHaveProperty(
+    'title',
+    'Edited',
+  );
+}
+
+describe.each([...new Set([...releases(), version])])('what release %s wrote', (name) => {
+  test('its data folder opens, with everyone still signed in', async () => {
+    const release = readRelease(name);
+    await expectWholeEvent(client((await serveDataFolder(release)).url, release.owner.token), release);
+  });
+
+  test('its archive restores', async () => {
+    const release = readRelease(name);
+    const env = await empty();
+    await restore([release.archive], env);
+    const { url } = await serveAsOf(release, env);
+    const { token } = await client(url).post('/api/auth/sign-in', { ...release.owner, password: PASSWORD });
+    await expectWholeEvent(client(url, token), release);
+  });
+
+  test("a tablet's stored book shows offline, and its outbox is sent on reconnecting", async () => {
+    const release = readRelease(name);
+    const { path, crewsBook } = release;
+    const { url } = await serveDataFolder(release);
+    let blocker;
+    const tablet = await startApp(url, release.diskFor(url), (load) => {
+      withChat(load);
+      blocker = require('axios').interceptors.request.use(() => Promise.reject(new Error('Network Error')));
+    });
+    stopLater({ stop: tablet.kill });
+    expect(tablet.bookOf(crewsBook.event.id)).toMatchObject(asBook(crewsBook));
+    await eventually(() =>
+      expect(tablet.load('chat/store').chatOf(crewsBook.event.id).messages).toMatchObject(release.messages),
+    );
+    expect(tablet.outboxStore.getState().items.map(({ kind }) => kind)).toEqual(['tick', 'message']);
+
+    tablet.axios.interceptors.request.eject(blocker);
+    await tablet.setNetwork(true);
+    await eventually(() => expect(tablet.outboxStore.getState().items).toEqual([]), 30_000);
+    const owner = client(url, release.owner.token);
+    expect(await owner.get(`${path}/tasks`)).toMatchObject([{ status: 'done', doneBy: crewsBook.me.userId }]);
+    expect((await owner.get(`${path}/messages`)).at(-1).text).toBe('Written offline');
+  });
+});
