@@ -8,20 +8,24 @@ export type PushPlatform = (typeof PUSH_PLATFORMS)[number];
 /** iOS keeps 64 scheduled notifications and drops the rest. */
 export const LOCAL_LIMIT = 60;
 
+const NOT_REMINDERS = 'Scheduled must be a list of reminders';
+
 const scheduledReminder = object({
   eventId: id('Event').required('Event is required'),
   momentId: id('Moment').required('Moment is required'),
   fireAt: instant('Fire time').required('Fire time is required'),
   title: text('Title', LIMITS.titleLength),
   body: text('Body', 2000),
-}).typeError('Scheduled must be a list of reminders');
+})
+  .typeError(NOT_REMINDERS)
+  .required(NOT_REMINDERS);
 
 export const deviceReportSchema = object({
   platform: choice('Platform', PUSH_PLATFORMS).required('Platform is required'),
   pushToken: text('Push token', 1024).matches(/^[\w:.-]+$/, 'Push token is not one that a device gives'),
   utcOffsetMinutes: wholeNumber('UTC offset', -1440, 1440),
   /** Those to come, and as many that have just rung, which the server may not have got to yet. */
-  scheduled: list('Scheduled', scheduledReminder.required(), 2 * LOCAL_LIMIT),
+  scheduled: list('Scheduled', scheduledReminder, 2 * LOCAL_LIMIT),
 });
 
 export type DeviceReport = InferType<typeof deviceReportSchema>;

@@ -160,6 +160,20 @@ test("each of a person's sign-ins has one token", async () => {
   expect([replaced, renewed, tablet].map((device) => device.alerts().length)).toEqual([0, 1, 1]);
 });
 
+test.each([
+  [{ platform: 'web' }, 'Platform must be one of: android, ios'],
+  [{ pushToken: 'a/b' }, 'Push token is not one that a device gives'],
+  [{ scheduled: Array(121).fill({}) }, 'Scheduled can have at most 120 entries'],
+  [{ scheduled: [null] }, 'Scheduled must be a list of reminders'],
+  [{ scheduled: ['cake'] }, 'Scheduled must be a list of reminders'],
+  [{ scheduled: [{ title: 'Cake' }] }, 'is required'],
+])('a bad report is refused with its reason, and changes nothing (%#)', async (fields, message) => {
+  const { ben, phone } = await crew();
+  const reply = await ben.send('PUT', '/api/me/device', { platform: 'android', pushToken: 'new', ...fields });
+  expect([reply.status, reply.message]).toEqual([400, expect.stringContaining(message)]);
+  expect(await isRegistered(phone)).toBe(true);
+});
+
 describe('tasks', () => {
   test('only someone who is newly given a task by another is told', async () => {
     const { owner, ben, phone, path, event } = await crew();
