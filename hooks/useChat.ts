@@ -5,6 +5,7 @@ import { markRead } from '../lib/chat/reading';
 import { asSaid } from '../lib/chat/sending';
 import { chatStore, NO_CHAT, type Chat } from '../lib/chat/store';
 import { followOnTencent, tencentStore } from '../lib/chat/tencent/carrier';
+import { markInView } from '../lib/notifications/inView';
 import { chatRows, type ChatRow } from '../utils/chat/chatRows';
 import { completeUpTo, hasOlder, unreadIn } from '../utils/chat/history';
 import { messageKey, type Message } from '../utils/chat/Message';
@@ -83,6 +84,7 @@ export function useMarkRead(isInView: boolean): void {
   useEffect(() => {
     if (isReading && last > 0) markRead(eventId);
   }, [eventId, isReading, last]);
+  useEffect(() => (isReading ? markInView(`/events/${eventId}/chat`) : undefined), [eventId, isReading]);
 }
 
 /** Logs in to Tencent where the server uses it, and tells whether that service is down while ours is not. */
