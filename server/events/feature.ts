@@ -1,4 +1,4 @@
-import { createHash, randomUUID } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 import { eventAsSeenBy } from '../../utils/access/access';
 import { Refusal } from '../../utils/model/errors';
 import {
@@ -9,11 +9,11 @@ import {
 } from '../../utils/model/eventSchemas';
 import type { Membership } from '../../utils/model/people';
 import type { EventInfo, EventSummary } from '../../utils/model/records';
-import { asUuid } from '../../utils/uuid';
 import { loadUser } from '../accounts/users';
 import { admit } from '../book/admit';
 import type { Feature } from '../context';
 import type { Db } from '../database/tables';
+import { derivedId } from '../derivedId';
 import { acceptInvitationsTo } from '../people/joining';
 import { activate, newMembership } from '../people/memberships';
 import { changeEvent, checkSpan } from './changeEvent';
@@ -23,14 +23,6 @@ const summary = (event: EventInfo, me: Membership): EventSummary => ({
   ...eventAsSeenBy(me, event),
   role: me.role,
 });
-
-/** The same for a repeated request, yet never an id that the caller chose, which could be an account's or a file's. */
-const eventIdFor = (userId: string, requestId: string): string =>
-  asUuid(
-    createHash('sha256')
-      .update(userId + requestId)
-      .digest('hex'),
-  );
 
 /** Reads only the two records that a card needs, so a long list loads no books. */
 async function eventsOf(db: Db, userId: string): Promise<EventSummary[]> {
@@ -67,7 +59,7 @@ export const eventsFeature: Feature = (api, context) => {
     { summary: 'Create an event', body: eventCreationSchema },
     async ({ body: { requestId, ...body }, userId }) => {
       checkSpan(body);
-      const id = requestId ? eventIdFor(userId, requestId) : randomUUID();
+      const id = requestId ? derivedId(userId, requestId) : randomUUID();
       const existing = requestId && (await books.read(id));
       if (existing) {
         return summary(existing.event, admit(existing, userId, 'member'));

@@ -1,14 +1,10 @@
-import { createHash } from 'node:crypto';
 import type { Recipient } from '../../utils/reminders/remindersOf';
 import type { BookView } from '../book/EventBook';
+import { derivedId } from '../derivedId';
 import type { Device } from './devices';
 
 /** A person has one choice a moment, so its id follows from the two and finding it takes no search. */
-export const choiceId = (userId: string, momentId: string): string =>
-  createHash('sha256')
-    .update(`${userId} ${momentId}`)
-    .digest('hex')
-    .replace(/^(.{8})(.{4})(.{4})(.{4})(.{12}).*/, '$1-$2-$3-$4-$5');
+export const choiceId = (userId: string, momentId: string): string => derivedId(userId, momentId);
 
 export function recipientOf(book: BookView | undefined, device: Device): Recipient | undefined {
   const me = book?.memberOf(device.userId);
