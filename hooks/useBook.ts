@@ -1,12 +1,13 @@
-import { createContext, useContext, useEffect, useMemo } from 'react';
+import { createContext, useContext, useEffect } from 'react';
 import { create } from 'zustand';
 import { connectionStore } from '../lib/api/connection';
 import { bookStore } from '../lib/book/store';
 import { openEvent } from '../lib/book/sync';
 import { narrowBook } from '../utils/book/narrowBook';
-import type { Book, Kind, Records } from '../utils/model/book';
+import type { Book, ById, Kind, Records } from '../utils/model/book';
 import type { Membership, Section } from '../utils/model/people';
 import type { EventInfo } from '../utils/model/records';
+import { oncePer } from '../utils/oncePer';
 
 /** The event that the hooks below speak of. Provided only once its book is there. */
 export const EventScope = createContext('');
@@ -41,10 +42,11 @@ export const useZone = (): string => useBook((book) => book.event.timeZone);
 /** The membership whose book is on screen. */
 export const useMe = (): Membership => useBook((book) => book.me);
 
-export function useRecords<K extends Kind>(kind: K): Records[K][] {
-  const byId = useBook((book) => book[kind]);
-  return useMemo(() => Object.values(byId) as Records[K][], [byId]);
-}
+const listed = oncePer((byId: ById<unknown>) => Object.values(byId));
+
+/** The same array for everyone until a record changes, so `oncePer` can build on it. Never sort it in place. */
+export const useRecords = <K extends Kind>(kind: K): Records[K][] =>
+  useBook((book) => listed(book[kind]) as Records[K][]);
 
 export const useRecord = <K extends Kind>(kind: K, id: string | null | undefined): Records[K] | undefined =>
   useBook((book) => (id && Object.hasOwn(book[kind], id) ? (book[kind][id] as Records[K]) : undefined));

@@ -1,40 +1,29 @@
-import { useMemo } from 'react';
-import type { Book } from '../utils/model/book';
 import { FORMER_MEMBER, ROLES, type Member } from '../utils/model/people';
+import { oncePer } from '../utils/oncePer';
 import { alphabetically } from '../utils/words';
-import { useBook, useRecords } from './useBook';
+import { useRecords } from './useBook';
+
+const inOrder = oncePer((members: Member[]) =>
+  members
+    .filter((member) => member.status !== 'removed')
+    .sort(
+      (a, b) => ROLES.indexOf(a.role) - ROLES.indexOf(b.role) || alphabetically(a.displayName, b.displayName),
+    ),
+);
 
 /** Those who have joined or are invited, by role and then by name. */
-export function useMembers(): Member[] {
-  const members = useRecords('members');
-  return useMemo(
-    () =>
-      members
-        .filter((member) => member.status !== 'removed')
-        .sort(
-          (a, b) =>
-            ROLES.indexOf(a.role) - ROLES.indexOf(b.role) || alphabetically(a.displayName, b.displayName),
-        ),
-    [members],
-  );
-}
+export const useMembers = (): Member[] => inOrder(useRecords('members'));
 
 export interface People {
   memberOf(userId: string | null): Member | undefined;
   nameOf(userId: string | null): string;
 }
 
-const directories = new WeakMap<Book['members'], People>();
+const directoryOf = oncePer((members: Member[]): People => {
+  const byUser = new Map(members.map((member) => [member.userId, member]));
+  const memberOf = (userId: string | null) => (userId ? byUser.get(userId) : undefined);
+  return { memberOf, nameOf: (userId) => memberOf(userId)?.displayName ?? FORMER_MEMBER };
+});
 
-/** Members by user id, former ones too. Built once per change of the members, so every row can use it. */
-export const usePeople = (): People =>
-  useBook(({ members }) => {
-    let people = directories.get(members);
-    if (!people) {
-      const byUser = new Map(Object.values(members).map((member) => [member.userId, member]));
-      const memberOf = (userId: string | null) => (userId ? byUser.get(userId) : undefined);
-      people = { memberOf, nameOf: (userId) => memberOf(userId)?.displayName ?? FORMER_MEMBER };
-      directories.set(members, people);
-    }
-    return people;
-  });
+/** Members by user id, former ones too. Cheap enough for every row to use. */
+export const usePeople = (): People => directoryOf(useRecords('members'));

@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 import { deviceZone } from '../lib/device/deviceZone';
 import type { Book } from '../utils/model/book';
 import type { Moment } from '../utils/model/records';
+import { oncePer } from '../utils/oncePer';
 import { zoneCity } from '../utils/time/format';
 import { clockIn, offsetAt } from '../utils/time/zone';
 import { spansOf, type Span } from '../utils/timeline/nowAndNext';
@@ -17,19 +18,13 @@ export interface Timeline {
   tracks: string[];
 }
 
-const timelines = new WeakMap<Book['moments'], { zone: string; timeline: Timeline }>();
+const timelineOf = oncePer((byId: Book['moments'], zone: string): Timeline => {
+  const moments = Object.values(byId).sort(byStart);
+  const tracks = [...new Set(moments.map(({ track }) => track))].filter((track) => track !== null);
+  return { moments, tracks: tracks.sort(alphabetically), spans: spansOf(moments, zone) };
+});
 
-/** Worked out once per change of the moments, however many screens ask. */
-export const useTimeline = (): Timeline =>
-  useBook(({ moments: byId, event: { timeZone: zone } }) => {
-    const known = timelines.get(byId);
-    if (known?.zone === zone) return known.timeline;
-    const moments = Object.values(byId).sort(byStart);
-    const tracks = [...new Set(moments.flatMap(({ track }) => track ?? []))].sort(alphabetically);
-    const timeline = { moments, tracks, spans: spansOf(moments, zone) };
-    timelines.set(byId, { zone, timeline });
-    return timeline;
-  });
+export const useTimeline = (): Timeline => useBook(({ moments, event }) => timelineOf(moments, event.timeZone));
 
 /** "18:42 in Paris", and a word more when this device's own clock reads otherwise. */
 export function useEventClock(): string {

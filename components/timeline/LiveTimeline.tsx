@@ -1,10 +1,11 @@
 import { mdiCrosshairsGps } from '@mdi/js';
-import { useMemo, type ReactNode } from 'react';
+import { useCallback, useMemo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useZone } from '../../hooks/useBook';
 import { useNow } from '../../hooks/useNow';
 import { useTimeline } from '../../hooks/useTimeline';
 import type { Moment } from '../../utils/model/records';
+import { oncePer } from '../../utils/oncePer';
 import { formatDay } from '../../utils/time/format';
 import { nowAndNext, phaseOf, type Span } from '../../utils/timeline/nowAndNext';
 import { groupByDay } from '../../utils/timeline/order';
@@ -27,29 +28,33 @@ interface Props {
   filter?: ReactNode;
 }
 
+const entriesOf = oncePer((moments: Moment[], tasks: DueTask[] | undefined, zone: string) => {
+  const due = (tasks ?? []).map((task): Entry => ({ id: task.id, startsAt: task.dueAt, allDay: false, task }));
+  const days = groupByDay<Entry>([...moments, ...due], zone);
+  return withHeadings(days.map(({ day, moments: items }) => ({ heading: formatDay(day), items })));
+});
+
 /** Now and Next above a list by production day, which opens at now and follows the show. */
 export function LiveTimeline({ moments, tasks, filter }: Props) {
   const zone = useZone();
   const now = useNow();
   const { spans } = useTimeline();
-  const entries = useMemo(() => {
-    const due = (tasks ?? []).map((task): Entry => ({
-      id: task.id,
-      startsAt: task.dueAt,
-      allDay: false,
-      task,
-    }));
-    const days = groupByDay<Entry>([...moments, ...due], zone);
-    return withHeadings(days.map(({ day, moments: items }) => ({ heading: formatDay(day), items })));
-  }, [moments, tasks, zone]);
-
+  const entries = entriesOf(moments, tasks, zone);
   const live = useMemo(() => nowAndNext(moments, spans, now), [moments, spans, now]);
   const liveId = (live.running[0] ?? live.next[0])?.id;
-  const hasBegun = moments.some(
-    (moment) => !moment.allDay && phaseOf(spans.get(moment.id) as Span, now) !== 'later',
-  );
+  const first = moments.find((moment) => !moment.allDay);
+  const hasBegun = first !== undefined && phaseOf(spans.get(first.id) as Span, now) !== 'later';
   const { listProps, isAway, returnToRow } = useFollowedRow<Entry>(
     hasBegun ? entries.findIndex(({ id }) => id === liveId) : -1,
+  );
+  const renderRow = useCallback(
+    (entry: Entry) =>
+      'task' in entry ? (
+        <DueTaskRow task={entry.task} />
+      ) : (
+        <MomentRow moment={entry} phase={phaseOf(spans.get(entry.id) as Span, now)} />
+      ),
+    [spans, now],
   );
 
   return (
@@ -62,15 +67,8 @@ export function LiveTimeline({ moments, tasks, filter }: Props) {
         <GroupedList
           {...listProps}
           entries={entries}
-          extraData={now}
           contentContainerStyle={styles.clearOfButton}
-          renderRow={(entry) =>
-            'task' in entry ? (
-              <DueTaskRow task={entry.task} />
-            ) : (
-              <MomentRow moment={entry} phase={phaseOf(spans.get(entry.id) as Span, now)} />
-            )
-          }
+          renderRow={renderRow}
         />
         {isAway && (
           <Button

@@ -1,9 +1,11 @@
-import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { useMemo, type ReactElement, type Ref } from 'react';
+import { FlashList, type FlashListProps, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
+import { useCallback, type ReactElement, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { oncePer } from '../../utils/oncePer';
 import { Card } from './layout';
 import { Text } from './Text';
 import { usePalette } from './theme';
+import { useQuickStart } from './useQuickStart';
 
 export interface Heading {
   id: string;
@@ -31,19 +33,36 @@ interface Props<Item> extends Omit<FlashListProps<Listed<Item>>, 'data' | 'rende
 
 const keyOf = (entry: { id: string }) => entry.id;
 const typeOf = (entry: object) => (isHeading(entry) ? 'heading' : 'row');
+const headingsIn = oncePer((entries: object[]) => [...entries.keys()].filter((index) => isHeading(entries[index] as object)));
 
 /** A card that fills the pane with a list of any length; only what is on screen is drawn. */
 export function GroupedList<Item extends { id: string }>({
   entries,
   renderRow,
   listRef,
+  onLoad,
   ...rest
 }: Props<Item>) {
   const { line, surface } = usePalette();
+  const quickStart = useQuickStart(onLoad);
   // The heading stays in sight, so that a row's day is never in doubt.
-  const headings = useMemo(
-    () => entries.flatMap((entry, index) => (isHeading(entry) ? index : [])),
-    [entries],
+  const headings = headingsIn(entries);
+  const renderItem = useCallback(
+    ({ item, target }: ListRenderItemInfo<Listed<Item>>) => (
+      <View
+        aria-hidden={target === 'StickyHeader'}
+        style={[styles.entry, { borderColor: line, backgroundColor: surface }]}
+      >
+        {isHeading(item) ? (
+          <Text kind="group" role="heading" aria-level={2} style={styles.heading}>
+            {item.heading}
+          </Text>
+        ) : (
+          renderRow(item)
+        )}
+      </View>
+    ),
+    [renderRow, line, surface],
   );
   return (
     <Card fill>
@@ -55,20 +74,8 @@ export function GroupedList<Item extends { id: string }>({
         stickyHeaderIndices={headings}
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{ disabled: true }}
-        renderItem={({ item, target }) => (
-          <View
-            aria-hidden={target === 'StickyHeader'}
-            style={[styles.entry, { borderColor: line, backgroundColor: surface }]}
-          >
-            {isHeading(item) ? (
-              <Text kind="group" role="heading" aria-level={2} style={styles.heading}>
-                {item.heading}
-              </Text>
-            ) : (
-              renderRow(item)
-            )}
-          </View>
-        )}
+        renderItem={renderItem}
+        {...quickStart}
         {...rest}
       />
     </Card>
