@@ -60,7 +60,7 @@ function EventPanes({ section, view }: Omit<Routes['Event'], 'eventId'>) {
       {!isStacked && <Sidebar current={shown} isRail={layout === 'rail'} />}
       <Column fill>
         <PageChrome value={chrome}>
-          <Recoverable>
+          <Recoverable key={`${shown}/${view}`}>
             {pane ? <pane.Screen view={view} /> : isStacked && !shown ? <EventHome /> : <NotShared />}
           </Recoverable>
         </PageChrome>

@@ -1,5 +1,5 @@
 import { mdiChevronLeft, mdiDotsHorizontal } from '@mdi/js';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useEvent, useMe } from '../../hooks/useBook';
@@ -20,7 +20,13 @@ import { SyncLine } from './SyncStatus';
 import { useEventActions } from './useEventActions';
 import { useGo } from './useGo';
 
-function PaneLink({ pane, isCurrent, isRail }: { pane: PaneKey; isCurrent: boolean; isRail: boolean }) {
+interface LinkProps {
+  pane: PaneKey;
+  isCurrent: boolean;
+  isRail: boolean;
+}
+
+const PaneLink = memo(function PaneLink({ pane, isCurrent, isRail }: LinkProps) {
   const { accentGround } = usePalette();
   const go = useGo();
   const { label, icon } = PANES[pane];
@@ -28,12 +34,13 @@ function PaneLink({ pane, isCurrent, isRail }: { pane: PaneKey; isCurrent: boole
   return (
     <Tap
       aria-current={isCurrent ? 'page' : undefined}
-      onPress={() => isCurrent || go.section(pane)}
+      onPress={() => isCurrent || go.turnTo(pane)}
       style={[isRail ? styles.railLink : styles.link, isCurrent && { backgroundColor: accentGround }]}
     >
       <Icon path={icon} tone={tone} />
       <Text
         tone={tone}
+        numberOfLines={isRail ? 1 : undefined}
         maxFontSizeMultiplier={isRail ? 1.2 : undefined}
         style={[isRail ? styles.railLabel : styles.label, isCurrent && styles.current]}
       >
@@ -44,7 +51,7 @@ function PaneLink({ pane, isCurrent, isRail }: { pane: PaneKey; isCurrent: boole
       </View>
     </Tap>
   );
-}
+});
 
 export function Sidebar({ current, isRail }: { current: PaneKey | undefined; isRail: boolean }) {
   const { surface, line } = usePalette();
@@ -147,6 +154,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: 2,
   },
-  railLabel: { fontSize: 13, lineHeight: 18, fontWeight: '500', textAlign: 'center' },
+  railLabel: { fontSize: 13, lineHeight: 18, fontWeight: '500', textAlign: 'center', maxWidth: '100%' },
   railBadge: { position: 'absolute', top: 4, left: 54 },
 });

@@ -17,7 +17,7 @@ import { SettingsSheet } from '../settings/SettingsSheet';
 import { PageChrome } from '../ui/Page';
 import { EventScreen } from './EventScreen';
 import { Navigation } from './Navigation';
-import { routeAt, type Routes, type Stack } from './routes';
+import { placeOf, routeAt, type Routes, type Stack } from './routes';
 import { SheetScreen } from './SheetScreen';
 
 const { Navigator, Screen, Group } = createNativeStackNavigator<Routes>();
@@ -45,9 +45,6 @@ function stackAt(path: string): Stack {
   return { routes: [...routes, route] };
 }
 
-const placeOf = ({ params }: { params: Routes['Event'] }) =>
-  [params.eventId, params.section, params.view].join('/');
-
 export default function SignedInApp() {
   useLibrary();
   const isStacked = useLayout() === 'stack';
@@ -73,7 +70,7 @@ export default function SignedInApp() {
           <Screen
             name="Event"
             component={EventScreen}
-            getId={placeOf}
+            getId={({ params }) => placeOf(params)}
             options={{ animation: isStacked ? 'default' : 'none' }}
           />
           <Screen name="Settings" component={SettingsScreen} options={{ title: 'Settings' }} />

@@ -41,6 +41,10 @@ export const PATHS: NonNullable<LinkingOptions<Routes>['config']> = {
   },
 };
 
+/** No place is on the stack twice. */
+export const placeOf = ({ eventId, section, view }: Routes['Event']): string =>
+  [eventId, section, view].join('/');
+
 export type Stack = PartialState<NavigationState>;
 
 export function routeAt(path: string): Stack['routes'][number] | undefined {

@@ -4,6 +4,7 @@ import { useMemo } from 'react';
 import { useEventId } from '../../hooks/useBook';
 import type { PaneKey } from '../../utils/access/panes';
 import type { Routes } from './routes';
+import { turnTo } from './turnTo';
 
 /** Moving about within the event on screen. The result is stable, so memoised rows can hold it. */
 export function useGo() {
@@ -20,6 +21,8 @@ export function useGo() {
       /** Returns to it if it is already below, so the stack stays short. */
       section: (section: PaneKey, view?: string) =>
         navigation.navigate('Event', { eventId, section, ...(view && { view }) }, { pop: true }),
+      /** `section`, for the sidebar, which stays as it is. */
+      turnTo: (section: PaneKey) => navigation.dispatch(turnTo({ eventId, section })),
       sheet: (...at: Parameters<typeof sheetAt>) => navigation.push('Sheet', sheetAt(...at)),
       /** Puts another sheet in this one's place. */
       swapSheet: (...at: Parameters<typeof sheetAt>) => navigation.replace('Sheet', sheetAt(...at)),
