@@ -29,7 +29,12 @@ interface Props {
 }
 
 const entriesOf = oncePer((moments: Moment[], tasks: DueTask[] | undefined, zone: string) => {
-  const due = (tasks ?? []).map((task): Entry => ({ id: task.id, startsAt: task.dueAt, allDay: false, task }));
+  const due = (tasks ?? []).map((task): Entry => ({
+    id: task.id,
+    startsAt: task.dueAt,
+    allDay: false,
+    task,
+  }));
   const days = groupByDay<Entry>([...moments, ...due], zone);
   return withHeadings(days.map(({ day, moments: items }) => ({ heading: formatDay(day), items })));
 });

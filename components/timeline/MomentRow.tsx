@@ -10,8 +10,9 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useZone } from '../../hooks/useBook';
 import type { Moment } from '../../utils/model/records';
+import { typedDue } from '../../utils/tasks/due';
 import { formatDay } from '../../utils/time/format';
-import { clockIn, dayIn, productionDay } from '../../utils/time/zone';
+import { dayIn, productionDay } from '../../utils/time/zone';
 import { typedTimes } from '../../utils/timeline/momentTimes';
 import type { Phase } from '../../utils/timeline/nowAndNext';
 import type { DueTask } from '../../utils/timeline/schedule';
@@ -84,11 +85,12 @@ export const MomentRow = memo(function MomentRow({ moment, phase }: { moment: Mo
 
 export function DueTaskRow({ task }: { task: DueTask }) {
   const go = useGo();
+  const { dueTime } = typedDue(task.dueAt, useZone());
   return (
     <Row
       title={task.title}
       onPress={() => go.sheet('tasks', 'task', task.id)}
-      leading={<Times start={clockIn(task.dueAt, useZone())} />}
+      leading={dueTime ? <Times start={dueTime} /> : <Times start="Any" end="time" />}
       tags={
         <>
           <AfterMidnightTag instant={task.dueAt} />
