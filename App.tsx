@@ -1,4 +1,4 @@
-import { lazy, Suspense } from 'react';
+import { lazy, Suspense, useDeferredValue } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { SignedOutApp } from './components/auth/SignedOutApp';
 import { AppFrame } from './components/shell/AppFrame';
@@ -10,7 +10,8 @@ import { useStartUp } from './hooks/useStartUp';
 const SignedInApp = lazy(() => import('./components/shell/SignedInApp'));
 
 export function App() {
-  const started = useStartUp();
+  // Deferred, so that React waits for that part without a fallback, which it would hold for 300 ms.
+  const started = useDeferredValue(useStartUp());
   const userId = useUser()?.id;
   return (
     <SafeAreaProvider>

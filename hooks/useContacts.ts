@@ -1,17 +1,16 @@
-import { useMemo } from 'react';
 import { EVERYONE } from '../utils/access/audience';
 import { byCategory, NO_CATEGORY, type Category } from '../utils/contacts/directory';
 import { contactSchema } from '../utils/model/recordSchemas';
 import type { Contact } from '../utils/model/records';
+import { oncePer } from '../utils/oncePer';
 import { toE164, typedPhone, typedPhoneField } from '../utils/phone/typedPhone';
 import { useRecords } from './useBook';
 import { usePhoneCountry } from './usePhoneCountry';
 import { useRecordEditor } from './useRecordEditor';
 
-export function useCategories(): Category[] {
-  const contacts = useRecords('contacts');
-  return useMemo(() => byCategory(contacts), [contacts]);
-}
+const categoriesOf = oncePer(byCategory);
+
+export const useCategories = (): Category[] => categoriesOf(useRecords('contacts'));
 
 const formSchema = contactSchema.shape({ phone: typedPhoneField(), whatsapp: typedPhoneField() });
 

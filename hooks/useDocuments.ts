@@ -1,6 +1,7 @@
-import { useMemo } from 'react';
 import { byName, contentsOf, filesByFolder, pathOf, treeOf, type Contents } from '../utils/files/folders';
+import type { ById } from '../utils/model/book';
 import type { BookDocument, Folder } from '../utils/model/records';
+import { oncePer } from '../utils/oncePer';
 import { matcher } from '../utils/words';
 import { useBook, useRecords } from './useBook';
 
@@ -11,20 +12,21 @@ export type Entry = { id: string; place?: string } & (
 
 const NO_FILES: BookDocument[] = [];
 
+const contentsIn = oncePer((documents: BookDocument[], folders: Folder[], folderId: string | null) =>
+  contentsOf(treeOf(folders), documents, folderId),
+);
+
 /** Everything inside a folder, however deep. Null is the top level. */
-export function useContents(folderId: string | null): Contents {
-  const folders = useRecords('folders');
-  const documents = useRecords('documents');
-  return useMemo(() => contentsOf(treeOf(folders), documents, folderId), [folders, documents, folderId]);
-}
+export const useContents = (folderId: string | null): Contents =>
+  contentsIn(useRecords('documents'), useRecords('folders'), folderId);
 
-/** A folder's folders and then its files, or with a query those of every folder that match it. */
-export function useEntries(folderId: string | null, query: string): Entry[] {
-  const folders = useBook((book) => book.folders);
-  const documents = useRecords('documents');
-  const filesIn = useMemo(() => filesByFolder(folders, documents), [folders, documents]);
+const filesOf = oncePer((documents: BookDocument[], folders: ById<Folder>) =>
+  filesByFolder(folders, documents),
+);
 
-  return useMemo(() => {
+const entriesOf = oncePer(
+  (documents: BookDocument[], folders: ById<Folder>, folderId: string | null, query: string): Entry[] => {
+    const filesIn = filesOf(documents, folders);
     const isSearch = query.trim() !== '';
     const matches = matcher(query);
     const isListed = (name: string, parentId: string | null) =>
@@ -46,5 +48,11 @@ export function useEntries(folderId: string | null, query: string): Entry[] {
         .sort(byName)
         .map((document) => ({ id: document.id, place: placeOf(document.folderId), document })),
     ];
-  }, [folders, documents, filesIn, folderId, query]);
+  },
+);
+
+/** A folder's folders and then its files, or with a query those of every folder that match it. */
+export function useEntries(folderId: string | null, query: string): Entry[] {
+  const folders = useBook((book) => book.folders);
+  return entriesOf(useRecords('documents'), folders, folderId, query);
 }

@@ -4,7 +4,8 @@ import { setTaskStatus, storingStore, tickOf } from '../lib/tasks/ticking';
 import { canTick } from '../utils/access/access';
 import { messageOf } from '../utils/model/errors';
 import type { Task } from '../utils/model/records';
-import { isAssignedTo } from '../utils/tasks/arrange';
+import { oncePer } from '../utils/oncePer';
+import { isAssignedTo, soonestFirst } from '../utils/tasks/arrange';
 import { withTicks, type ShownTask } from '../utils/tasks/ticks';
 import { useIsViewingAs, useMe, useRecord, useRecords } from './useBook';
 import { useOutbox } from './useOutbox';
@@ -20,17 +21,24 @@ function useWithTicks(tasks: Task[]): ShownTask[] {
   );
 }
 
+// Nearly the order of the list, which then costs a tick one pass instead of a whole sort.
+const inOrder = oncePer((tasks: Task[]) => [...tasks].sort(soonestFirst));
+
 /** The book's tasks, with the ticks that still wait on this device. */
-export const useTasks = (): ShownTask[] => useWithTicks(useRecords('tasks'));
+export const useTasks = (): ShownTask[] => useWithTicks(inOrder(useRecords('tasks')));
 
 export function useTask(id: string | undefined): ShownTask | undefined {
   const task = useRecord('tasks', id);
   return useWithTicks(useMemo(() => (task ? [task] : []), [task]))[0];
 }
 
+const assignedTo = oncePer((tasks: Task[], userId: string | null) =>
+  tasks.filter((task) => isAssignedTo(userId, task)),
+);
+
 export function useOwnOpenCount(): number {
-  const { userId } = useMe();
-  return useTasks().filter((task) => task.status === 'open' && isAssignedTo(userId, task)).length;
+  const own = assignedTo(useRecords('tasks'), useMe().userId);
+  return useWithTicks(own).filter((task) => task.status === 'open').length;
 }
 
 export function useCanTick(task: Task): boolean {

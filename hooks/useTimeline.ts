@@ -24,7 +24,8 @@ const timelineOf = oncePer((byId: Book['moments'], zone: string): Timeline => {
   return { moments, tracks: tracks.sort(alphabetically), spans: spansOf(moments, zone) };
 });
 
-export const useTimeline = (): Timeline => useBook(({ moments, event }) => timelineOf(moments, event.timeZone));
+export const useTimeline = (): Timeline =>
+  useBook(({ moments, event }) => timelineOf(moments, event.timeZone));
 
 /** "18:42 in Paris", and a word more when this device's own clock reads otherwise. */
 export function useEventClock(): string {

@@ -14,6 +14,7 @@ import { useOnline } from '../../hooks/useSession';
 import { count } from '../../utils/words';
 import { Button } from '../ui/Button';
 import { Text } from '../ui/Text';
+import { useQuickStart } from '../ui/useQuickStart';
 import { MessageItem } from './MessageItem';
 import { useFoot } from './useFoot';
 
@@ -61,12 +62,14 @@ export function MessageList({ rows, ref }: { rows: MessageRow[]; ref: Ref<Messag
   const older = useOlderMessages();
   const online = useOnline();
   const firstUnread = useFirstUnread();
+  const quickStart = useQuickStart();
   useMarkRead(useIsFocused() && isAtFoot);
   useImperativeHandle(ref, () => ({ goToLatest: goToFoot }));
 
   return (
     <View style={styles.frame} onLayout={hold}>
       <FlashList
+        {...quickStart}
         ref={list}
         role="region"
         aria-label="Messages"

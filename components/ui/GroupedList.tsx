@@ -1,4 +1,9 @@
-import { FlashList, type FlashListProps, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
+import {
+  FlashList,
+  type FlashListProps,
+  type FlashListRef,
+  type ListRenderItemInfo,
+} from '@shopify/flash-list';
 import { useCallback, type ReactElement, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { oncePer } from '../../utils/oncePer';
@@ -20,8 +25,11 @@ export const isHeading = (entry: object): entry is Heading => 'heading' in entry
 export const withHeadings = <Item,>(
   groups: readonly { heading: string; items: readonly Item[] }[],
 ): Listed<Item>[] =>
-  groups.flatMap(({ heading, items }, index) =>
-    items.length > 0 ? [{ id: `heading ${index}`, heading }, ...items] : [],
+  // `flatMap` copies item by item, and is many times slower on thousands.
+  ([] as Listed<Item>[]).concat(
+    ...groups.map(({ heading, items }, index) =>
+      items.length > 0 ? [{ id: `heading ${index}`, heading }, ...items] : [],
+    ),
   );
 
 interface Props<Item> extends Omit<FlashListProps<Listed<Item>>, 'data' | 'renderItem'> {
@@ -33,18 +41,19 @@ interface Props<Item> extends Omit<FlashListProps<Listed<Item>>, 'data' | 'rende
 
 const keyOf = (entry: { id: string }) => entry.id;
 const typeOf = (entry: object) => (isHeading(entry) ? 'heading' : 'row');
-const headingsIn = oncePer((entries: object[]) => [...entries.keys()].filter((index) => isHeading(entries[index] as object)));
+const headingsIn = oncePer((entries: object[]) =>
+  [...entries.keys()].filter((index) => isHeading(entries[index] as object)),
+);
 
 /** A card that fills the pane with a list of any length; only what is on screen is drawn. */
 export function GroupedList<Item extends { id: string }>({
   entries,
   renderRow,
   listRef,
-  onLoad,
   ...rest
 }: Props<Item>) {
   const { line, surface } = usePalette();
-  const quickStart = useQuickStart(onLoad);
+  const quickStart = useQuickStart();
   // The heading stays in sight, so that a row's day is never in doubt.
   const headings = headingsIn(entries);
   const renderItem = useCallback(

@@ -1,17 +1,16 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 
 /** FlashList would draw two rows at a time, and lay out the whole page after each pair. */
 const WHOLE_SCREEN_AT_ONCE = { initialDrawBatchSize: 20 };
+/** After the list is on the screen, and before a finger has moved to scroll it. */
+const SPARE_ROWS_AFTER = 120;
 
 /** Props for a FlashList that shows what is in sight first, and prepares the rows around it afterwards. */
-export function useQuickStart(onLoad?: (info: { elapsedTimeInMs: number }) => void) {
-  const [isShown, setShown] = useState(false);
-  return {
-    overrideProps: WHOLE_SCREEN_AT_ONCE,
-    drawDistance: isShown ? 500 : 0,
-    onLoad(info: { elapsedTimeInMs: number }) {
-      setShown(true);
-      onLoad?.(info);
-    },
-  };
+export function useQuickStart() {
+  const [hasSpareRows, setSpareRows] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setSpareRows(true), SPARE_ROWS_AFTER);
+    return () => clearTimeout(timer);
+  }, []);
+  return { overrideProps: WHOLE_SCREEN_AT_ONCE, drawDistance: hasSpareRows ? 500 : 0 };
 }

@@ -6,7 +6,7 @@ import { storage } from '../device/storage';
 import { notify } from '../notices';
 import { eventKey, sessionStore, userKey } from '../session/store';
 import { emit, on } from '../signals';
-import { bookOf, bookStore } from './store';
+import { bookOf, bookStore, opened } from './store';
 import { loadBook, saveBook } from './storedBook';
 
 const lastSaved = new Map<string, Book>();
@@ -109,9 +109,11 @@ export const loadLibrary = (): Promise<void> =>
     const prefix = userKey('event/');
     const [events, keys] = await Promise.all([storage.read(userKey('events')), storage.keys(prefix)]);
     bookStore.setState({ events: JSON.parse(events ?? 'null') as EventSummary[] | null });
-    await Promise.all(
-      [...new Set(keys.map((key) => key.slice(prefix.length).split('/')[0] as string))].map(loadOne),
-    );
+    const stored = [...new Set(keys.map((key) => key.slice(prefix.length).split('/')[0] as string))];
+    // The book that someone is waiting for does not queue behind the others.
+    const awaited = stored.filter((eventId) => opened.has(eventId));
+    await Promise.all(awaited.map(loadOne));
+    await Promise.all(stored.filter((eventId) => !awaited.includes(eventId)).map(loadOne));
   });
 
 on('closed', () => {

@@ -26,4 +26,7 @@ export const bookStore = create<Library>(() => ({
   gone: {},
 }));
 
+/** Events that have been on screen since the app started. */
+export const opened = new Set<string>();
+
 export const bookOf = (eventId: string): Book | undefined => bookStore.getState().books[eventId];

@@ -8,12 +8,11 @@ import { emit, on } from '../signals';
 import { catchUp, receiveUpdate, refreshEvents } from './catchUp';
 import { markSynced } from './keeping';
 import { openLiveSocket, type LiveSocket } from './liveSocket';
-import { bookOf, bookStore } from './store';
+import { bookOf, bookStore, opened } from './store';
 
 let socket: LiveSocket | undefined;
 let retry: ReturnType<typeof setTimeout> | undefined;
 let failures = 0;
-const opened = new Set<string>();
 /** By event: whether this socket's subscription has been answered. */
 const subscriptions = new Map<string, boolean>();
 

@@ -9,6 +9,9 @@ export const isAssignedTo = (userId: string | null, task: Task): boolean =>
 /** Stored times sort as text, and this sorts after all of them. */
 const NEVER = '~';
 const compare = (a: string | null, b: string | null) => (a === b ? 0 : (a ?? NEVER) < (b ?? NEVER) ? -1 : 1);
+const byAge = (a: Task, b: Task) => compare(a.createdAt, b.createdAt) || compare(a.id, b.id);
+
+export const soonestFirst = (a: Task, b: Task): number => compare(a.dueAt, b.dueAt) || byAge(a, b);
 
 /**
  * Open tasks soonest first, done ones latest first. A task in `held` takes the place that it had as that
@@ -23,10 +26,8 @@ export function arrangeTasks<T extends Task>(
   const placed = (task: T) => held.get(task.id) ?? task;
   const wanted = filter === 'Mine' ? tasks.filter((task) => isAssignedTo(userId, task)) : tasks;
   const withStatus = (status: Task['status']) => wanted.filter((task) => placed(task).status === status);
-  const byAge = (a: T, b: T) => compare(a.createdAt, b.createdAt) || compare(a.id, b.id);
   return {
-    open:
-      filter === 'Done' ? [] : withStatus('open').sort((a, b) => compare(a.dueAt, b.dueAt) || byAge(a, b)),
+    open: filter === 'Done' ? [] : withStatus('open').sort(soonestFirst),
     done:
       filter === 'Open'
         ? []
