@@ -14,7 +14,7 @@ export interface Cap {
 type Ledger = Pick<Context, 'db' | 'now' | 'settings'>;
 
 /** Whether `amount` more strikes would pass any of the caps. They are counted in the database, for all processes. */
-export async function wouldExceed({ db, now, settings }: Ledger, caps: Cap[], amount = 1): Promise<boolean> {
+async function wouldExceed({ db, now, settings }: Ledger, caps: Cap[], amount = 1): Promise<boolean> {
   if (settings.RATE_LIMIT === 'off') return false;
   const counts = await db
     .selectFrom('strikes')
@@ -33,7 +33,7 @@ export async function wouldExceed({ db, now, settings }: Ledger, caps: Cap[], am
 }
 
 /** Gives the ids of the strikes. */
-export async function strike({ db, now, settings }: Ledger, caps: Cap[], amount = 1): Promise<string[]> {
+async function strike({ db, now, settings }: Ledger, caps: Cap[], amount = 1): Promise<string[]> {
   if (settings.RATE_LIMIT === 'off' || amount === 0) return [];
   const rows = caps.flatMap(({ key, window }) =>
     Array.from({ length: amount }, () => ({
