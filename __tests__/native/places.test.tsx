@@ -1,7 +1,7 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import Constants from 'expo-constants';
 import * as Location from 'expo-location';
-import { Linking, Platform } from 'react-native';
+import { Linking, Modal, Platform } from 'react-native';
 import { animateToRegion } from 'react-native-maps';
 import { PinMap } from '../../components/map/PinMap';
 import { NavigateButton } from '../../components/venues/NavigateButton';
@@ -24,6 +24,8 @@ describe('Navigate', () => {
     await act(async () => fireEvent.press(screen.getByLabelText(`Navigate to ${venue.name}`)));
     const choice = screen.queryByText(app);
     if (choice) await act(async () => fireEvent.press(choice));
+    // iOS says when the menu has gone.
+    await act(async () => screen.UNSAFE_queryByType(Modal)?.props.onDismiss?.());
     return openURL.mock.calls.map(([url]) => url);
   }
   const EVERY_APP = ['geo', 'maps', 'waze', 'https'];

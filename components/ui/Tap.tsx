@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import { PRESS_ON_SPACE } from './spaceBar';
 import { usePalette } from './theme';
 
 interface Props extends Omit<PressableProps, 'style' | 'children'> {
@@ -12,6 +13,7 @@ export function Tap({ style, role = 'button', disabled, ...rest }: Props) {
   const { inset } = usePalette();
   return (
     <Pressable
+      {...(role !== 'button' && PRESS_ON_SPACE)}
       {...rest}
       role={role}
       disabled={disabled}
