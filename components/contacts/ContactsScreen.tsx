@@ -3,6 +3,7 @@ import { useDeferredValue, useMemo, useState } from 'react';
 import { useCanEdit } from '../../hooks/useBook';
 import { useCategories } from '../../hooks/useContacts';
 import { contactMatcher, type Category } from '../../utils/contacts/directory';
+import type { Contact } from '../../utils/model/records';
 import { count } from '../../utils/words';
 import { useGo } from '../shell/useGo';
 import { Button } from '../ui/Button';
@@ -11,6 +12,8 @@ import { GroupedList, withHeadings } from '../ui/GroupedList';
 import { Page } from '../ui/Page';
 import { SearchField } from '../ui/SearchField';
 import { ContactRow } from './ContactRow';
+
+const renderRow = (contact: Contact) => <ContactRow contact={contact} />;
 
 function Directory({ categories }: { categories: Category[] }) {
   const [typed, setTyped] = useState('');
@@ -24,11 +27,7 @@ function Directory({ categories }: { categories: Category[] }) {
       <SearchField label="Search contacts" value={typed} onChange={setTyped} />
       {entries.length > 0 ? (
         // A new search starts at the top.
-        <GroupedList
-          key={query}
-          entries={entries}
-          renderRow={(contact) => <ContactRow contact={contact} />}
-        />
+        <GroupedList key={query} entries={entries} renderRow={renderRow} />
       ) : (
         <EmptyState
           icon={mdiMagnify}

@@ -1,5 +1,5 @@
 import { mdiMapOutline } from '@mdi/js';
-import { useEffect, useState } from 'react';
+import { useDeferredValue, useEffect, useState } from 'react';
 import { useOnline } from '../../hooks/useSession';
 import { EmptyState, Loading } from '../ui/EmptyState';
 import type { CanvasProps } from './mapTypes';
@@ -12,6 +12,8 @@ let loaded: typeof import('./LeafletCanvas') | undefined;
 export function MapCanvas(props: CanvasProps) {
   const online = useOnline();
   const [module, setModule] = useState<typeof loaded | 'failed'>(loaded);
+  // The rest of the screen shows first.
+  const isDue = useDeferredValue(true, false);
   useEffect(() => {
     import('./LeafletCanvas').then(
       (found) => setModule((loaded = found)),
@@ -27,5 +29,6 @@ export function MapCanvas(props: CanvasProps) {
         text="It needs a connection once."
       />
     );
+  if (!isDue) return null;
   return module ? <module.LeafletCanvas {...props} /> : <Loading />;
 }

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useCanEdit } from '../../hooks/useBook';
 import { useTaskList } from '../../hooks/useTaskList';
 import { TASK_FILTERS, type TaskFilter } from '../../utils/tasks/arrange';
+import type { ShownTask } from '../../utils/tasks/ticks';
 import { useGo } from '../shell/useGo';
 import { EventClock } from '../timeline/EventClock';
 import { Button } from '../ui/Button';
@@ -35,6 +36,7 @@ export function TasksScreen() {
       ]),
     [groups],
   );
+  const renderRow = useCallback((task: ShownTask) => <TaskRow task={task} onToggle={toggle} />, [toggle]);
   const add = { label: 'Add', icon: mdiPlus, onPress: () => go.sheet('tasks', 'edit') };
   const nothing = NOTHING_UNDER[filter];
 
@@ -60,11 +62,7 @@ export function TasksScreen() {
           {entries.length === 0 && nothing ? (
             <EmptyState icon={mdiCheckboxMarkedCircleOutline} {...nothing} />
           ) : (
-            <GroupedList
-              key={filter}
-              entries={entries}
-              renderRow={(task) => <TaskRow task={task} onToggle={toggle} />}
-            />
+            <GroupedList key={filter} entries={entries} renderRow={renderRow} />
           )}
         </>
       )}

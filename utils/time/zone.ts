@@ -44,8 +44,17 @@ export function fromWall(wall: number, zone: string): number | null {
   return null;
 }
 
+let latest = { dayNumber: NaN, day: '' };
+
+/** A timeline asks for the same day many times in a row. */
+function dayOf(wall: number): string {
+  const dayNumber = Math.floor(wall / DAY);
+  if (dayNumber !== latest.dayNumber) latest = { dayNumber, day: toIso(wall).slice(0, 10) };
+  return latest.day;
+}
+
 /** `YYYY-MM-DD` in the zone. */
-export const dayIn = (instant: Instant, zone: string): string => toIso(toWall(instant, zone)).slice(0, 10);
+export const dayIn = (instant: Instant, zone: string): string => dayOf(toWall(instant, zone));
 
 /** `HH:mm` in the zone. */
 export const clockIn = (instant: Instant, zone: string): string => toIso(toWall(instant, zone)).slice(11, 16);
@@ -66,4 +75,4 @@ const PRODUCTION_DAY_TURNS_AT = 5 * HOUR;
 
 /** The day that a crew would say it is: a load-out at 01:00 still belongs to the night before. */
 export const productionDay = (instant: Instant, zone: string): string =>
-  toIso(toWall(instant, zone) - PRODUCTION_DAY_TURNS_AT).slice(0, 10);
+  dayOf(toWall(instant, zone) - PRODUCTION_DAY_TURNS_AT);
