@@ -96,6 +96,41 @@ describe('an invitation', () => {
     ]);
   });
 
+  test('from before a removal does not undo it, until the owner sends it again', async () => {
+    const { owner, event, path } = await newEvent(server.url);
+    const ben = await signUp(server.url, 'Ben');
+    const token = server.linkFor(ben.email).searchParams.get('token');
+    const invite = (...emails) => owner.post(`${path}/invitations`, { emails, role: 'team' });
+    const waiting = await invite(ben.email, 'ben@work.example');
+    const { id } = await ben.post('/api/join', { code: event.inviteCode });
+    await owner.delete(`${path}/members/${id}`);
+
+    await ben.post('/api/auth/magic-link/use', { token });
+    expect(await ben.get('/api/events')).toEqual([]);
+    for (const { invitation } of waiting) expect((await join(ben, { invitation })).status).toBe(404);
+
+    const [{ invitation }] = await invite('ben@work.example');
+    expect((await join(ben, { invitation })).body).toMatchObject({ status: 'active' });
+  });
+
+  test('hands what was shared with it to someone who came by the code first, and can be repeated', async () => {
+    const { owner, event, path } = await newEvent(server.url);
+    const ben = await signUp(server.url, 'Ben');
+    const [{ id, invitation }] = await owner.post(`${path}/invitations`, {
+      emails: [ben.email],
+      role: 'team',
+    });
+    const member = await ben.post('/api/join', { code: event.inviteCode });
+    for (const visibleMemberIds of [[id], [id, member.id]])
+      await owner.post(`${path}/contacts`, { name: 'Chef', visibleRoles: [], visibleMemberIds });
+
+    const joined = await ben.post('/api/join', { invitation });
+    const shared = { visibleMemberIds: [member.id] };
+    expect(await ben.get(`${path}/contacts`)).toMatchObject([shared, shared]);
+    expect((await join(ben, { invitation })).body).toEqual(joined);
+    expect((await join(await signUp(server.url, 'Cy'), { invitation })).status).toBe(404);
+  });
+
   test('stops working when it is cancelled', async () => {
     const { owner, path } = await newEvent(server.url);
     const [{ id, invitation }] = await owner.post(`${path}/invitations`, {

@@ -83,6 +83,12 @@ test.each([
   expect(await owner.get(`${path}/moments`)).toEqual([moment]);
 });
 
+test.each(['create', 'update', 'delete'])('a batch with too much to %s is too large', async (list) => {
+  const { owner, path } = await newEvent(server.url);
+  const reply = await owner.send('POST', `${path}/moments/batch`, { [list]: Array(10_001).fill(cue) });
+  expect(reply).toMatchObject({ status: 413, message: 'A batch can have at most 10,000 changes' });
+});
+
 test('deleting a venue takes it off its moments', async () => {
   const { owner, path } = await newEvent(server.url);
   const venue = await owner.post(`${path}/venues`, { name: 'Orangery', address: 'Versailles' });
@@ -132,6 +138,21 @@ describe('an audience', () => {
       (await editor.get(`${path}/moments`)).length,
       (await reader.get(`${path}/moments`)).length,
     ]).toEqual([1, 0]);
+  });
+
+  test('does not take in an editor for moving a moment that was never meant for them', async () => {
+    const { owner, path, addMember, setMember } = await newEvent(server.url);
+    const editor = await addMember('Editor', 'client', { perms: { timeline: 'edit' } });
+    const moved = ({ id, updatedAt }) => ({ id, updatedAt, startsAt: GALA.endAt });
+    const add = (visibleRoles) => owner.post(`${path}/moments`, { ...cue, visibleRoles });
+    const [first, second, open] = [await add(['team']), await add(['team']), await add(['client'])];
+    await editor.patch(`${path}/moments/${first.id}`, moved(first));
+    await editor.post(`${path}/moments/batch`, {
+      update: [moved(second), { ...moved(open), visibleRoles: [] }],
+    });
+
+    await setMember(editor, { perms: { timeline: 'view' } });
+    expect(await editor.get(`${path}/moments`)).toMatchObject([{ id: open.id }]);
   });
 });
 

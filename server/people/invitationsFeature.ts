@@ -28,8 +28,9 @@ function invite(draft: Draft, emails: string[], role: GuestRole): Membership[] {
         invitation: randomToken(),
       });
     }
-    const keeps = member.status === 'active' || member.role === role;
-    return keeps ? member : draft.put('members', { ...member, role, ...STARTING_PERMISSIONS[role] });
+    if (member.status === 'active') return member;
+    // Saved even when nothing differs, since sending it again opens it to someone who was removed meanwhile.
+    return draft.put('members', { ...member, role, ...(member.role !== role && STARTING_PERMISSIONS[role]) });
   });
 }
 

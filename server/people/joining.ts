@@ -4,6 +4,7 @@ import type { UserRow } from '../accounts/users';
 import { activeMember } from '../book/admit';
 import type { Draft } from '../book/Draft';
 import type { Context } from '../context';
+import { replaceInAudiences } from '../sections/references';
 import { activate, checkRoomFor, endMembership, newMembership } from './memberships';
 
 const notValid = () => new Refusal('not_found', 'Code not valid', 'code');
@@ -35,6 +36,12 @@ export async function joinByCode(context: Context, user: UserRow, typed: string)
   });
 }
 
+/** A link that someone held when they were removed is no decision to have them back. */
+function predatesRemoval({ base }: Draft, invited: Membership, user: UserRow): boolean {
+  const revisionOf = (member?: Membership) => base.entry('members', member?.id ?? '')?.revision ?? 0;
+  return revisionOf(invited) < revisionOf(base.memberOf(user.id));
+}
+
 export async function joinByInvitation(
   context: Context,
   user: UserRow,
@@ -52,10 +59,16 @@ export async function joinByInvitation(
     if (invited.status !== 'invited') throw notValid();
 
     const already = activeMember(draft, user.id);
-    if (!already) return activate(draft, invited, user);
+    if (!already) {
+      if (predatesRemoval(draft, invited, user)) throw notValid();
+      return activate(draft, invited, user);
+    }
     // A member who opens someone else's link, such as the owner trying it, does not use it up.
-    if (invited.invitedEmail === user.email) endMembership(draft, invited);
-    return already;
+    if (invited.invitedEmail !== user.email) return already;
+    // They came in another way first, so their membership takes over the link and what was shared with it.
+    replaceInAudiences(draft, (id) => id === invited.id, [already.id]);
+    endMembership(draft, invited);
+    return draft.put('members', { ...already, invitation });
   });
 }
 
@@ -70,7 +83,7 @@ export async function acceptInvitationsTo(context: Context, user: UserRow): Prom
     .execute();
   for (const { invitation } of waiting) {
     await joinByInvitation(context, user, invitation ?? '').catch((error: unknown) => {
-      // Cancelled in the meantime.
+      // Cancelled in the meantime, or from before their removal.
       if (!isRefusal(error, 'not_found')) throw error;
     });
   }

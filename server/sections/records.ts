@@ -28,7 +28,8 @@ type Fields = { id?: string } & Record<string, unknown>;
 
 function save<K extends SectionKind>(writer: Writer, kind: K, fields: object, before?: Stored[K]): Stored[K] {
   let settled = fields;
-  if ('visibleRoles' in settled) settled = settleAudience(settled as Audience, writer);
+  if ('visibleRoles' in settled)
+    settled = settleAudience(settled as Audience, before as Audience | undefined, writer);
   if ('assigneeIds' in settled) settled = settleAssignees(settled as { assigneeIds: string[] }, writer);
   const record = settled as Unsaved<K>;
   return writer.draft.put(kind, RULES[kind].settle?.(record, before, writer) ?? record);

@@ -1,3 +1,4 @@
+import { isInAudience } from '../../utils/access/access';
 import { withAuthor } from '../../utils/access/audience';
 import { Refusal } from '../../utils/model/errors';
 import type { Audience } from '../../utils/model/records';
@@ -7,19 +8,37 @@ import type { Writer } from './SectionRules';
 
 const unique = <T>(values: T[]): T[] => (values.length < 2 ? values : [...new Set(values)]);
 
-export function settleAudience<T extends Audience>(record: T, { draft, me }: Writer): T {
+export function settleAudience<T extends Audience>(
+  record: T,
+  before: T | undefined,
+  { draft, me }: Writer,
+): T {
   const isMember = (id: string) => (draft.get('members', id)?.status ?? 'removed') !== 'removed';
   if (!record.visibleMemberIds.every(isMember)) {
     throw new Refusal('invalid', 'Visible people must be members of this event', 'visibleMemberIds');
   }
-  return withAuthor(
-    {
-      ...record,
-      visibleRoles: unique(record.visibleRoles),
-      visibleMemberIds: unique(record.visibleMemberIds),
-    },
-    me,
-  );
+  const settled = {
+    ...record,
+    visibleRoles: unique(record.visibleRoles),
+    visibleMemberIds: unique(record.visibleMemberIds),
+  };
+  // Someone who sees a moment only as an editor must lose it with that permission.
+  return before && !isInAudience(me, before) ? settled : withAuthor(settled, me);
+}
+
+/** Takes some memberships out of every audience that names them, and puts `replacements` in their place. */
+export function replaceInAudiences(
+  draft: Draft,
+  isNamed: (memberId: string) => boolean,
+  replacements: string[],
+): void {
+  for (const kind of ['contacts', 'documents', 'moments'] as const) {
+    for (const record of draft.list(kind)) {
+      if (!record.visibleMemberIds.some(isNamed)) continue;
+      const others = record.visibleMemberIds.filter((id) => !isNamed(id));
+      draft.put(kind, { ...record, visibleMemberIds: unique([...others, ...replacements]) } as typeof record);
+    }
+  }
 }
 
 export function settleAssignees<T extends { assigneeIds: string[] }>(record: T, { draft }: Writer): T {
@@ -43,12 +62,7 @@ function forgetFormerMembers(draft: Draft): void {
   const without = (ids: string[]) => ids.filter((id) => !gone.has(id));
   const names = (ids: string[]) => ids.some((id) => gone.has(id));
 
-  for (const kind of ['contacts', 'documents', 'moments'] as const) {
-    for (const record of draft.list(kind)) {
-      if (names(record.visibleMemberIds))
-        draft.put(kind, { ...record, visibleMemberIds: without(record.visibleMemberIds) } as typeof record);
-    }
-  }
+  replaceInAudiences(draft, (id) => gone.has(id), []);
   for (const kind of ['moments', 'tasks'] as const) {
     for (const record of draft.list(kind)) {
       if (names(record.assigneeIds))

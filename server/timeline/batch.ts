@@ -1,4 +1,4 @@
-import { mixed, object, type InferType } from 'yup';
+import { array, object, type InferType } from 'yup';
 import {
   rememberedColumnSchema,
   rememberedRowSchema,
@@ -6,7 +6,7 @@ import {
   type SheetInput,
 } from '../../utils/import/match/memory';
 import { isRefusal, Refusal, STALE_MESSAGE } from '../../utils/model/errors';
-import { id, list } from '../../utils/model/fields';
+import { id } from '../../utils/model/fields';
 import { LIMITS } from '../../utils/model/limits';
 import { parseInput } from '../../utils/model/parseInput';
 import { momentSchema } from '../../utils/model/recordSchemas';
@@ -19,7 +19,9 @@ import { changeSchema, creationSchema } from '../sections/schemas';
 import type { Writer } from '../sections/SectionRules';
 import type { SheetUndo } from './sheets';
 
-const entries = (label: string) => list(label, mixed(), LIMITS.batchChanges);
+/** `applyBatch` counts the three lists together, and only then looks at their entries. */
+const entries = (label: string) =>
+  array().label(label).strict().typeError(`${label} must be a list`).nonNullable(`${label} must be a list`);
 
 export const batchSchema = object({
   batchId: id('batchId'),
