@@ -30,6 +30,19 @@ test("creating with a requestId is harmless to repeat, and reaches nobody else's
   expect([ben.id, request.requestId, (await ben.post('/api/events', request)).id]).not.toContain(event.id);
 });
 
+test('a repeat that overtakes the first request makes the same event', async () => {
+  const ada = await signUp(server.url, 'Ada');
+  const request = { ...GALA, requestId: randomUUID() };
+  const { books } = server.context;
+  const create = books.create.bind(books);
+  let repeated;
+  jest.spyOn(books, 'create').mockImplementationOnce(async (...call) => {
+    repeated = await ada.post('/api/events', request);
+    return create(...call);
+  });
+  expect((await ada.send('POST', '/api/events', request)).body).toEqual(repeated);
+});
+
 test('deleting needs the name', async () => {
   const { owner, path } = await newEvent(server.url);
   expect((await owner.send('DELETE', path, { name: 'Autumn Gala' })).status).toBe(400);

@@ -60,12 +60,8 @@ export const eventsFeature: Feature = (api, context) => {
     async ({ body: { requestId, ...body }, userId }) => {
       checkSpan(body);
       const id = requestId ? derivedId(userId, requestId) : randomUUID();
-      const existing = requestId && (await books.read(id));
-      if (existing) {
-        return summary(existing.event, admit(existing, userId, 'member'));
-      }
       const user = await loadUser(db, userId);
-      return books.create(id, (draft) => {
+      const creating = books.create(id, (draft) => {
         const event = draft.put('event', {
           ...body,
           id,
@@ -74,6 +70,12 @@ export const eventsFeature: Feature = (api, context) => {
           createdAt: draft.nowIso,
         });
         return summary(event, activate(draft, newMembership(id, 'owner'), user));
+      });
+      // A repeat fails on its id, even while the first request is still under way.
+      return creating.catch(async (error: unknown) => {
+        const existing = await books.read(id);
+        if (!existing) throw error;
+        return summary(existing.event, admit(existing, userId, 'member'));
       });
     },
   );
