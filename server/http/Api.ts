@@ -1,6 +1,7 @@
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import type { AnyObjectSchema, InferType } from 'yup';
 import { Refusal } from '../../utils/model/errors';
+import { isId } from '../../utils/model/fields';
 import { CURSOR_HEADER } from '../../utils/model/live';
 import { parseInput } from '../../utils/model/parseInput';
 import type { Membership } from '../../utils/model/people';
@@ -131,7 +132,7 @@ export class Api {
           reply,
           session,
           userId: session?.userId,
-          param: (name) => (request.params as Record<string, string>)[name] ?? '',
+          param: (name) => readParam(request, name),
           query: (name) => readQuery(request, name),
         });
         if (result === undefined) return reply.sent ? reply : reply.code(204).send();
@@ -147,6 +148,12 @@ function readBody<S extends AnyObjectSchema>(
   { request }: { request: FastifyRequest },
 ): InferType<S> {
   return spec.body ? parseInput(spec.body, request.body ?? {}) : {};
+}
+
+/** An id is stored in lower case, however its maker wrote it. */
+function readParam(request: FastifyRequest, name: string): string {
+  const value = (request.params as Record<string, string>)[name] ?? '';
+  return isId(value.toLowerCase()) ? value.toLowerCase() : value;
 }
 
 function readQuery(request: FastifyRequest, name: string): string | null {

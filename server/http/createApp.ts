@@ -47,6 +47,11 @@ export async function createApp(
     }
   });
 
+  // Others name a form, whatever they send.
+  app.addContentTypeParser('*', { parseAs: 'string' }, (_request, body, done) =>
+    done(body === '' ? null : new Refusal('invalid', 'Send the body as application/json')),
+  );
+
   await app.register(multipart, {
     limits: { fileSize: LIMITS.uploadBytes, files: 1, fields: 10, fieldSize: 128 * 1024 },
   });
