@@ -90,6 +90,8 @@ module.exports = defineConfig([
       ],
     },
   },
+  // These run on Node, where the environment is an ordinary object.
+  { files: ['server/**', 'app.config.ts'], rules: { 'expo/no-env-var-destructuring': 'off' } },
   { files: ['*.js', 'scripts/**', '__tests__/**'], languageOptions: { globals: globals.node } },
   {
     files: ['__tests__/**'],

@@ -101,7 +101,7 @@ export async function readyOffline(page) {
   await page.waitForFunction(() => navigator.serviceWorker.controller !== null);
 }
 
-export async function expectAccessible(page) {
+async function expectAccessible(page) {
   const { violations } = await new AxeBuilder({ page }).analyze();
   const serious = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
   expect(

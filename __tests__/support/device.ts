@@ -63,11 +63,6 @@ export async function startApp(url, disk = newDisk(), before = (_load) => {}) {
   const axios = require('axios');
   // Each run has its own axios, and they must not share sockets.
   axios.defaults.httpAgent = new Agent({ keepAlive: true });
-  // On Node, axios calls a POST without a body a form, which the server refuses. On a device it does not.
-  axios.interceptors.request.use((config) => {
-    if (config.data === undefined) config.headers.setContentType(false);
-    return config;
-  });
   const network = { isUp: true };
   const ifUp = (config) =>
     !isRunning ? never() : network.isUp ? config : Promise.reject(new Error('Network Error'));

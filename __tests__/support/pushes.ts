@@ -8,7 +8,7 @@ import { emptyInstallation, startTestServer } from './server';
 export const newPushToken = () => randomBytes(32).toString('hex');
 
 /** Waits until no job is due or running, so that a test can say what was not sent. */
-export const jobsSettled = ({ context: { db, now } }) =>
+const jobsSettled = ({ context: { db, now } }) =>
   eventually(async () => {
     const busy = db
       .selectFrom('jobs')

@@ -1,6 +1,7 @@
 import type { SectionKind } from '../../utils/model/book';
 import { RECORD_SCHEMAS } from '../../utils/model/recordSchemas';
-import { ID, listOf, objectOf, orNull, RECORD_NAMES, ref, TEXT, UPLOAD } from './replySchemas';
+import { ADDRESS_MATCH, BASELINE, CHAT_STATUS, IMPORTED_SHEET, REACH, SERVER_INFO } from './featureReplies';
+import { FLAG, ID, listOf, objectOf, orNull, RECORD_NAMES, ref, TEXT, UPLOAD, WHOLE } from './replySchemas';
 
 const E = '/api/events/:eventId';
 const link = objectOf({ url: TEXT });
@@ -17,6 +18,8 @@ const sectionReplies = (Object.keys(RECORD_SCHEMAS) as SectionKind[]).flatMap((k
 
 /** What each route answers with 200. */
 export const REPLIES: Record<string, object> = {
+  'GET /api/health': objectOf({ ok: FLAG }),
+  'GET /api/info': SERVER_INFO,
   'POST /api/auth/sign-up': signedIn,
   'POST /api/auth/sign-in': signedIn,
   'POST /api/auth/magic-link/use': signedIn,
@@ -36,7 +39,7 @@ export const REPLIES: Record<string, object> = {
   ...Object.fromEntries(sectionReplies),
   [`POST ${E}/moments/batch`]: objectOf({ batchId: ID }),
   [`PUT ${E}/moments/:id/reminder`]: ref('ReminderChoice'),
-  'PUT /api/me/device': objectOf({ pushes: { type: 'boolean' } }),
+  'PUT /api/me/device': objectOf({ pushes: FLAG }),
   [`PUT ${E}/tasks/:id/status`]: ref('Task'),
   [`PUT ${E}/venues/order`]: listOf(ref('Venue')),
   [`GET ${E}/documents/:id/link`]: link,
@@ -44,6 +47,14 @@ export const REPLIES: Record<string, object> = {
   [`POST ${E}/messages`]: ref('Message'),
   [`POST ${E}/attachments`]: objectOf({ fileId: ID, ...UPLOAD }),
   [`GET ${E}/attachments/:fileId/link`]: link,
+  [`GET ${E}/chat`]: CHAT_STATUS,
+  [`PUT ${E}/chat/read`]: objectOf({ readSeq: WHOLE }),
+  [`POST ${E}/chat/user-sig`]: objectOf({ sdkAppId: WHOLE, userId: TEXT, userSig: TEXT }),
+  [`GET ${E}/addresses`]: listOf(ADDRESS_MATCH),
+  [`GET ${E}/imports`]: listOf(IMPORTED_SHEET),
+  [`GET ${E}/changes`]: BASELINE,
+  [`PUT ${E}/changes/stored`]: objectOf({ confirmed: TEXT }),
+  [`GET ${E}/receipts`]: REACH,
   [`GET ${E}/locations`]: listOf(ref('LocationPing')),
   [`PUT ${E}/locations/:userId`]: ref('LocationPing'),
 };

@@ -15,11 +15,11 @@ type Properties = Record<string, JsonSchema>;
 
 export const TEXT = { type: 'string' };
 export const ID = { type: 'string', format: 'uuid' };
-const TIME = { type: 'string', format: 'date-time' };
-const FLAG = { type: 'boolean' };
-const WHOLE = { type: 'integer' };
+export const TIME = { type: 'string', format: 'date-time' };
+export const FLAG = { type: 'boolean' };
+export const WHOLE = { type: 'integer' };
 
-const oneOf = (values: readonly string[]) => ({ type: 'string', enum: values });
+export const oneOf = (values: readonly string[]) => ({ type: 'string', enum: values });
 export const orNull = (schema: JsonSchema) => ({ anyOf: [schema, { type: 'null' }] });
 export const listOf = (items: JsonSchema) => ({ type: 'array', items });
 export const ref = (name: string) => ({ $ref: `#/components/schemas/${name}` });
@@ -31,11 +31,11 @@ export const objectOf = (properties: Properties, required = Object.keys(properti
 });
 
 /** The fields that a request gives, as its yup schema has them, so a reply adds only what the server sets. */
-const given = <Fields extends AnyObject>(schema: ObjectSchema<Fields>) =>
+export const given = <Fields extends AnyObject>(schema: ObjectSchema<Fields>) =>
   convertSchema(schema as AnyObjectSchema).properties as Record<keyof Fields, JsonSchema>;
 
 /** Does not compile when the model has a field that is not described. */
-const fieldsOf = <T>(properties: Record<keyof T, JsonSchema>): Properties => properties;
+export const fieldsOf = <T>(properties: Record<keyof T, JsonSchema>): Properties => properties;
 
 export const UPLOAD = { name: TEXT, mimeType: TEXT, sizeBytes: WHOLE };
 

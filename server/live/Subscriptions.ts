@@ -20,7 +20,7 @@ export interface Subscription {
   cursor: string | null;
 }
 
-export function sendText(socket: WebSocket, text: string | Buffer): void {
+function sendText(socket: WebSocket, text: string | Buffer): void {
   if (socket.bufferedAmount > MAX_BACKLOG_BYTES) socket.terminate();
   else socket.send(text, { binary: false });
 }

@@ -8,7 +8,7 @@ export type Attached = Pick<Said, 'attachmentFileId' | 'attachment'>;
 const PREVIEW_TYPES = ['image/jpeg', 'image/png', 'image/gif', 'image/webp'];
 const PREVIEW_BYTES = 5 * 1024 * 1024;
 
-export const documentWithFile = (documents: Book['documents'], fileId: string): BookDocument | undefined =>
+const documentWithFile = (documents: Book['documents'], fileId: string): BookDocument | undefined =>
   Object.values(documents).find((document) => document.fileId === fileId);
 
 /** Undefined for a document that is not in the reader's book: hidden from them, or deleted. */

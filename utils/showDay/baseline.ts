@@ -30,7 +30,7 @@ export const timesDiffer = (a: Placement, b: Placement): boolean =>
 
 export const seesVenues = (viewer: Viewer): boolean => viewer.perms.venues !== 'none';
 
-export const venueDiffers = (viewer: Viewer, a: Placement, b: Placement): boolean =>
+const venueDiffers = (viewer: Viewer, a: Placement, b: Placement): boolean =>
   a.venueId !== b.venueId && seesVenues(viewer);
 
 export const differs = (

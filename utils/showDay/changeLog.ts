@@ -65,7 +65,7 @@ export function stepOf(
 const saw = (viewer: Viewer, step: Step) => Boolean(step.before) && seesMoment(viewer, step.from ?? EVERYONE);
 
 /** Whether the step made this person's book differ. */
-export function concerns(viewer: Viewer, step: Step): boolean {
+function concerns(viewer: Viewer, step: Step): boolean {
   const seesAfter = step.changed !== 'deleted' && seesMoment(viewer, step.to ?? EVERYONE);
   if (seesAfter !== saw(viewer, step)) return true;
   return seesAfter && (step.changed === 'time' || (step.changed === 'venue' && seesVenues(viewer)));

@@ -47,8 +47,10 @@ test('real replies are as described', async () => {
   await owner.put(`${path}/locations/${owner.id}`, { lat: 1, lng: 2 });
   expect(await expectDescribed(owner, 'GET', `${path}/locations`)).toHaveLength(1);
   for (const person of [owner, supplier])
-    for (const address of ['/api/me', '/api/events', `${path}/book`])
+    for (const address of ['/api/me', '/api/events', '/api/info', `${path}/book`, `${path}/changes`])
       await expectDescribed(person, 'GET', address);
+  for (const route of ['chat', 'receipts', 'imports'])
+    await expectDescribed(owner, 'GET', `${path}/${route}`);
   expect(await expectDescribed(owner, 'POST', `${path}/tasks`, {})).toHaveProperty('error.field', 'title');
 
   const { schema } = description.paths['/api/me'].get.responses[200].content['application/json'];

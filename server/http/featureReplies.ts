@@ -1,0 +1,84 @@
+import type { ChatStatus } from '../../utils/chat/Message';
+import { rememberedColumnSchema, rememberedRowSchema, sheetSchema } from '../../utils/import/match/memory';
+import type { ServerInfo } from '../../utils/model/live';
+import type { AddressMatch } from '../../utils/places/addressMatch';
+import type { BaselineReply, Was } from '../../utils/showDay/baseline';
+import type { Reach, ReachReply, Receipt } from '../../utils/showDay/reach';
+import {
+  fieldsOf,
+  FLAG,
+  given,
+  ID,
+  listOf,
+  objectOf,
+  oneOf,
+  orNull,
+  TEXT,
+  TIME,
+  WHOLE,
+} from './replySchemas';
+
+// The replies of single routes, which no other schema refers to.
+
+const NUMBER = { type: 'number' };
+const byId = (schema: object) => ({ type: 'object', additionalProperties: orNull(schema) });
+
+export const SERVER_INFO = objectOf(
+  fieldsOf<ServerInfo>({ publicUrl: TEXT, sendsMail: FLAG, mapTileUrl: TEXT, searchesAddresses: FLAG }),
+);
+
+export const CHAT_STATUS = objectOf(
+  fieldsOf<ChatStatus>({ lastSeq: WHOLE, readSeq: WHOLE, usesTencent: FLAG }),
+);
+
+export const ADDRESS_MATCH = objectOf(
+  fieldsOf<AddressMatch>({ address: TEXT, lat: NUMBER, lng: NUMBER, approximate: FLAG }),
+);
+
+const earlierMoment = {
+  title: TEXT,
+  startsAt: TIME,
+  endsAt: orNull(TIME),
+  allDay: FLAG,
+  venueId: orNull(ID),
+  venueName: orNull(TEXT),
+};
+
+export const BASELINE = objectOf(
+  fieldsOf<BaselineReply>({
+    confirmed: TEXT,
+    baseline: byId(objectOf(fieldsOf<Was>({ ...earlierMoment, isMine: FLAG }))),
+  }),
+);
+
+const receipt = fieldsOf<Receipt>({
+  memberId: ID,
+  state: oneOf(['unreached', 'stored', 'confirmed']),
+  since: TIME,
+});
+
+const reach = fieldsOf<Reach>({
+  at: TIME,
+  authorId: orNull(ID),
+  soonest: TIME,
+  until: TIME,
+  momentCount: WHOLE,
+  before: byId(objectOf(earlierMoment)),
+  receipts: listOf(objectOf(receipt)),
+});
+
+export const REACH = objectOf(
+  fieldsOf<ReachReply>({ cursor: TEXT, asOf: TIME, latest: orNull(objectOf(reach)) }),
+);
+
+export const IMPORTED_SHEET = objectOf(
+  {
+    ...given(sheetSchema.omit(['basedOn'])),
+    columns: listOf(objectOf(given(rememberedColumnSchema))),
+    rows: listOf(objectOf(given(rememberedRowSchema), ['id'])),
+    batchId: ID,
+    revision: WHOLE,
+    updatedAt: TIME,
+  },
+  ['id', 'name', 'columns', 'rows', 'batchId', 'revision', 'updatedAt'],
+);
