@@ -1,5 +1,6 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
+import { useKeptOpen } from '../../hooks/useKeptOpen';
 import { useConfirm } from './useConfirm';
 
 /** Asks before a screen with typed text is left, by any way. `leave` goes without asking, as after a save. */
@@ -7,6 +8,7 @@ export function useLeaveGuard(hasDraft: boolean) {
   const navigation = useNavigation();
   const { confirm, dialog } = useConfirm();
   const isDone = useRef(false);
+  useKeptOpen(hasDraft);
 
   usePreventRemove(hasDraft, async ({ data }) => {
     const question = {
