@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 import { probe, watchConnection } from '../lib/api/connection';
 import { canChooseServer } from '../lib/device/defaultServer';
 import { installOffline } from '../lib/device/installOffline';
+import { openApp } from '../lib/device/openApp';
 import { notify } from '../lib/notices';
 import { setPreferences } from '../lib/preferences';
 import { refreshServerInfo } from '../lib/session/auth';
@@ -18,11 +19,23 @@ export function useStartUp(): boolean {
     watchConnection();
     void restoreSession();
     installOffline((run) =>
-      notify({ text: 'A new version is ready.', action: { label: 'Reload', run }, sticky: true }),
+      notify({
+        text: 'A new version is ready.',
+        action: { label: 'Reload', run },
+        sticky: true,
+        forAnyone: true,
+      }),
     );
   }, []);
   return sessionStore((session) => session.started);
 }
+
+export const hasSignedOut = (): boolean => sessionStore.getState().hasLeft;
+
+/** Mailed links open in a browser, which hands them on with this. Undefined in the phone app itself. */
+export const openInPhoneApp = canChooseServer
+  ? undefined
+  : (path: string) => openApp(`productionbook:/${path}`);
 
 /** The server that the sign-in screen talks to. */
 export function useServerChoice() {

@@ -1,10 +1,13 @@
 import { create } from 'zustand';
+import { on } from './signals';
 
 export interface Notice {
   text: string;
   action?: { label: string; run(): unknown };
   /** Stays until dismissed: for what the person must not miss. */
   sticky?: boolean;
+  /** Says nothing of anyone's events, so it outlasts a sign-out. */
+  forAnyone?: boolean;
 }
 
 export const noticeStore = create<{ queue: Notice[] }>(() => ({ queue: [] }));
@@ -17,3 +20,7 @@ export const notify = (notice: Notice): void =>
 
 export const dismissNotice = (notice: Notice): void =>
   noticeStore.setState(({ queue }) => ({ queue: queue.filter((other) => other !== notice) }));
+
+on('closed', () =>
+  noticeStore.setState(({ queue }) => ({ queue: queue.filter(({ forAnyone }) => forAnyone) })),
+);

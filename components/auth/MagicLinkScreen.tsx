@@ -2,6 +2,7 @@ import { useDraft } from '../../hooks/useDraft';
 import { notify } from '../../hooks/useNotices';
 import { openPath } from '../../hooks/usePreference';
 import { spendMagicLink, useUser } from '../../hooks/useSession';
+import { openInPhoneApp } from '../../hooks/useStartUp';
 import { magicLinkUseSchema, passwordChangeSchema } from '../../utils/model/accountSchemas';
 import type { ScreenProps } from '../shell/routes';
 import { Button } from '../ui/Button';
@@ -17,6 +18,7 @@ export function MagicLinkScreen({ route, navigation }: ScreenProps<'MagicLink'>)
   const user = useUser();
   const { token = '', for: purpose } = route.params ?? {};
   const isReset = purpose === 'reset';
+  const path = `/magic-link?token=${encodeURIComponent(token)}${purpose ? `&for=${encodeURIComponent(purpose)}` : ''}`;
   const draft = useDraft(isReset ? resetSchema : noFields, { password: '' });
 
   const submit = () =>
@@ -26,9 +28,13 @@ export function MagicLinkScreen({ route, navigation }: ScreenProps<'MagicLink'>)
       if (user && navigation.isFocused()) navigation.goBack();
     });
 
+  const inPhoneApp = openInPhoneApp && (
+    <Button label="Open in the phone app" onPress={() => openInPhoneApp?.(path)} />
+  );
+
   if (purpose === 'prove' && !user) {
     const signInFirst = () => {
-      openPath(`/magic-link?token=${encodeURIComponent(token)}&for=prove`);
+      openPath(path);
       navigation.goBack();
     };
     return (
@@ -38,6 +44,7 @@ export function MagicLinkScreen({ route, navigation }: ScreenProps<'MagicLink'>)
         failure={draft.failure}
         alternatives={
           <>
+            {inPhoneApp}
             <Text kind="small" tone="muted">
               Did someone else sign up with your address? Take the account: their password and sign-ins end.
             </Text>
@@ -63,7 +70,10 @@ export function MagicLinkScreen({ route, navigation }: ScreenProps<'MagicLink'>)
       submit={{ label: isReset ? 'Save and sign in' : 'Continue', run: submit, busy: draft.busy }}
       failure={draft.failure}
       alternatives={
-        <Button kind="quiet" label={user ? 'Cancel' : 'Back to sign in'} onPress={navigation.goBack} />
+        <>
+          {inPhoneApp}
+          <Button kind="quiet" label={user ? 'Cancel' : 'Back to sign in'} onPress={navigation.goBack} />
+        </>
       }
     >
       {user && (

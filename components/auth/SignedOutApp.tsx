@@ -1,5 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { openPath } from '../../hooks/usePreference';
+import { hasSignedOut } from '../../hooks/useStartUp';
 import { Navigation } from '../shell/Navigation';
 import { routeAt, type Routes, type Stack } from '../shell/routes';
 import { MagicLinkScreen } from './MagicLinkScreen';
@@ -12,6 +13,8 @@ function stackAt(path: string): Stack {
   const route = routeAt(path);
   const signIn = { name: 'SignIn' };
   if (route?.name === 'SignUp' || route?.name === 'MagicLink') return { routes: [signIn, route] };
+  // A browser still shows the address of the sign-out, which is no place for the next person to start.
+  if (hasSignedOut() && route?.name.startsWith('Settings')) return { routes: [signIn] };
   // Shown after signing in. Not set at once, because this runs while React draws.
   if (route && route.name !== 'Events' && route.name !== 'SignIn') setTimeout(() => openPath(path));
   const isInvited = route?.name === 'Join' || route?.name === 'Invitation';

@@ -4,9 +4,15 @@ import { request } from '../api/request';
 import { preferenceStore, setPreferences } from '../preferences';
 import { emit } from '../signals';
 import { beginSession, leaveDevice, rememberUser } from './lifecycle';
+import { sessionStore } from './store';
 
-const enter = async (path: string, body: object) =>
-  beginSession(await request<{ token: string; user: User }>('POST', `/api/auth/${path}`, body));
+async function enter(path: string, body: object): Promise<void> {
+  const session = await request<{ token: string; user: User }>('POST', `/api/auth/${path}`, body);
+  const { user } = sessionStore.getState();
+  // A link can be for someone else. The server must hear of that, or the first person's pin and pushes go on.
+  if (user && user.id !== session.user.id) await signOut();
+  await beginSession(session);
+}
 
 /** A server that takes only invited people needs to see the invitation that brought them. */
 function invitationInHand(): object {

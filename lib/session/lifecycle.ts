@@ -21,6 +21,9 @@ export async function rememberUser(user: User): Promise<void> {
   if (sessionStore.getState().user?.id === user.id) sessionStore.setState({ user });
 }
 
+/** A tab that starts while another is signing out waits for the wipe. */
+const withSession = (work: () => Promise<void>) => storage.exclusively('session', work);
+
 async function restore(): Promise<void> {
   try {
     const [token, account] = await Promise.all([readToken(), readAccount(), loadPreferences()]);
@@ -36,7 +39,7 @@ async function restore(): Promise<void> {
 }
 
 let restoring: Promise<void> | undefined;
-export const restoreSession = (): Promise<void> => (restoring ??= restore());
+export const restoreSession = (): Promise<void> => (restoring ??= withSession(restore));
 
 let isLeaving = false;
 
@@ -44,7 +47,12 @@ let isLeaving = false;
 export async function lockSession(): Promise<void> {
   const { user } = sessionStore.getState();
   if (!user) return;
-  sessionStore.setState({ token: null, user: null, lockedEmail: isLeaving ? null : user.email });
+  sessionStore.setState({
+    token: null,
+    user: null,
+    lockedEmail: isLeaving ? null : user.email,
+    hasLeft: isLeaving,
+  });
   await emit('closed');
   await writeToken(null);
 }
@@ -58,16 +66,22 @@ export async function wipeDevice(): Promise<void> {
 }
 
 /** Signs out for good after a last request, leaving no address in the sign-in form for the next person. */
-export async function leaveDevice(lastRequest: () => Promise<unknown>): Promise<void> {
-  isLeaving = true;
-  try {
-    await lastRequest();
-    await lockSession();
-  } finally {
-    isLeaving = false;
-  }
-  await wipeDevice();
-}
+export const leaveDevice = (lastRequest: () => Promise<unknown>): Promise<void> =>
+  withSession(async () => {
+    isLeaving = true;
+    try {
+      // First, or another tab would learn of it from the server and restart this one before the wipe.
+      await writeToken(null);
+      await lastRequest();
+      await lockSession();
+    } catch (error) {
+      await writeToken(sessionStore.getState().token);
+      throw error;
+    } finally {
+      isLeaving = false;
+    }
+    await wipeDevice();
+  });
 
 export async function beginSession({ token, user }: { token: string; user: User }): Promise<void> {
   const previous = await readAccount();

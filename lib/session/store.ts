@@ -8,6 +8,8 @@ interface SessionState {
   user: User | null;
   /** The address of someone whom the server signed out. Their book and outbox wait for their return. */
   lockedEmail: string | null;
+  /** The last sign-in of this run was ended on purpose. */
+  hasLeft: boolean;
 }
 
 export const sessionStore = create<SessionState>(() => ({
@@ -15,6 +17,7 @@ export const sessionStore = create<SessionState>(() => ({
   token: null,
   user: null,
   lockedEmail: null,
+  hasLeft: false,
 }));
 
 export const USER_PREFIX = 'user/';

@@ -1,0 +1,12 @@
+import { render, screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+import { App } from '../../App';
+
+test('the app opens the sign-in link that a browser hands to it', async () => {
+  jest
+    .spyOn(Linking, 'getInitialURL')
+    .mockResolvedValue('productionbook://magic-link?token=secret&for=reset');
+  render(<App />);
+  expect(await screen.findByText('Choose a new password', {}, { timeout: 20_000 })).toBeTruthy();
+  expect(screen.queryByText('Open in the phone app')).toBeNull();
+}, 60_000);
