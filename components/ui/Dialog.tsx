@@ -6,10 +6,13 @@ import { Card, Line } from './layout';
 import { Row } from './Row';
 import { Text } from './Text';
 import { usePalette } from './theme';
+import { useClosing } from './useClosing';
 
 interface Props {
   title: string;
   onClose(): void;
+  /** From `useClosing`. While it is given, the dialog is on its way out. */
+  onGone?(): void;
   buttons?: ReactNode;
   /** The content brings its own scrolling and reaches the edges, as a list does. */
   bare?: boolean;
@@ -17,10 +20,12 @@ interface Props {
 }
 
 /** Open for as long as it is rendered. Escape, Back and a press outside close it. */
-export function Dialog({ title, onClose, buttons, bare, children }: Props) {
+export function Dialog({ title, onClose, onGone, buttons, bare, children }: Props) {
   const { scrim } = usePalette();
   return (
     <Modal
+      visible={!onGone}
+      onDismiss={onGone}
       transparent
       statusBarTranslucent
       onRequestClose={onClose}
@@ -81,8 +86,9 @@ export function ActionMenu({
   actions: Action[];
   onClose(): void;
 }) {
+  const { closeThen, onGone } = useClosing();
   return (
-    <Dialog title={title} onClose={onClose} bare>
+    <Dialog title={title} onClose={onClose} onGone={onGone} bare>
       <ScrollView>
         {actions.map(({ label, icon, onPress, detail, danger, disabled }) => {
           const tone = disabled ? 'muted' : danger ? 'danger' : 'text';
@@ -97,7 +103,7 @@ export function ActionMenu({
               detail={detail}
               tone={tone}
               leading={<Icon path={icon} tone={tone} />}
-              onPress={disabled ? undefined : choose}
+              onPress={disabled ? undefined : () => closeThen(choose)}
             />
           );
         })}

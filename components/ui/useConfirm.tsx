@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { Button } from './Button';
 import { Dialog } from './Dialog';
 import { Text } from './Text';
+import { useClosing } from './useClosing';
 
 export interface Question {
   title: string;
@@ -15,16 +16,19 @@ export interface Question {
 /** `if (await confirm({...}))`. Render `dialog` anywhere in the same component. */
 export function useConfirm(): { confirm(question: Question): Promise<boolean>; dialog: ReactNode } {
   const [open, setOpen] = useState<Question & { resolve(yes: boolean): void }>();
-  const answer = (yes: boolean) => () => {
-    setOpen(undefined);
-    open?.resolve(yes);
-  };
+  const { closeThen, onGone } = useClosing();
+  const answer = (yes: boolean) => () =>
+    closeThen(() => {
+      setOpen(undefined);
+      open?.resolve(yes);
+    });
   return {
     confirm: (question) => new Promise((resolve) => setOpen({ ...question, resolve })),
     dialog: open && (
       <Dialog
         title={open.title}
         onClose={answer(false)}
+        onGone={onGone}
         buttons={
           <>
             <Button label={open.cancel ?? 'Cancel'} onPress={answer(false)} />
