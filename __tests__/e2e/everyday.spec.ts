@@ -1,20 +1,11 @@
 import { launchOptions } from '../support/chromium';
 import { client, newEvent, signUp } from '../support/client';
 import { underWay } from '../support/underWay';
-import { button, expect, field, heading, openSection, signIn, test, text } from './fixtures';
+import { button, expect, field, heading, openSection, signIn, storedKeys, test, text } from './fixtures';
 
 const dialog = (page, name) => page.getByRole('dialog', { name, exact: true });
 
 const holdsFocus = (scope) => scope.evaluate((element) => element.contains(document.activeElement));
-
-/** The keys of everything that the browser holds for whoever signed in. */
-const storedKeys = (page) =>
-  page.evaluate(async () => {
-    const result = (request) => new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
-    const database = await result(indexedDB.open('production-book'));
-    const keys = await result(database.transaction('entries').objectStore('entries').getAllKeys());
-    return keys.filter((key) => key.startsWith('user/'));
-  });
 
 test('Tab stays inside a sheet, and Escape closes one layer at a time', async ({ server, device }) => {
   const { owner, event } = await newEvent(server.url);

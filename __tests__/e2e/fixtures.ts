@@ -95,10 +95,21 @@ export async function pageAction(page, name) {
   await button(page.getByRole('dialog'), name).click();
 }
 
+/** The keys of everything that the browser holds for whoever signed in. */
+export const storedKeys = (page) =>
+  page.evaluate(async () => {
+    const result = (request) => new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
+    const database = await result(indexedDB.open('production-book'));
+    const keys = await result(database.transaction('entries').objectStore('entries').getAllKeys());
+    return keys.filter((key) => key.startsWith('user/'));
+  });
+
 /** For a device made with `{ serviceWorkers: 'allow' }`: waits until it could start without a network. */
 export async function readyOffline(page) {
   await page.evaluate(() => navigator.serviceWorker.ready.then(() => undefined));
   await page.waitForFunction(() => navigator.serviceWorker.controller !== null);
+  // A book is drawn before it is stored, and this key is written after it.
+  await expect.poll(async () => (await storedKeys(page)).join()).toContain('/syncedAt');
 }
 
 async function expectAccessible(page) {
