@@ -62,8 +62,9 @@ export const isPhone = (page) => page.viewportSize().width < 600;
 export async function signIn(page, email, password = PASSWORD) {
   await field(page, 'E-mail').fill(email);
   await field(page, 'Password').fill(password);
+  await expect(page).toHaveURL(/\/sign-in/);
   await button(page, 'Sign in').click();
-  await expect(heading(page, 'Sign in')).toBeHidden();
+  await expect(page).not.toHaveURL(/\/sign-in/);
 }
 
 /** The sidebar, or on a phone the event's home, which this goes back to. */

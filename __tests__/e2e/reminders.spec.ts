@@ -66,8 +66,17 @@ test('check 7: a key moment 10 minutes ahead is announced 5 minutes before, offl
 
   await skipTo(page, '18:54');
   expect(await onShow(page)).toEqual([]);
+  // Chromium forgets a notification if the list is read while it is being shown, so that is waited for.
+  await page.evaluate(() => {
+    const { showNotification } = ServiceWorkerRegistration.prototype;
+    ServiceWorkerRegistration.prototype.showNotification = async function (...words) {
+      await showNotification.apply(this, words);
+      window.hasShown = true;
+    };
+  });
   await skipTo(page, '18:55');
-  await expect.poll(() => onShow(page)).toEqual(['Cake: Starts at 19:00 · Spring Gala']);
+  await expect.poll(() => page.evaluate(() => window.hasShown)).toBe(true);
+  expect(await onShow(page)).toEqual(['Cake: Starts at 19:00 · Spring Gala']);
 
   const [worker] = page.context().serviceWorkers();
   await worker.evaluate(async () => {

@@ -87,3 +87,17 @@ describe('new dates or a new zone', () => {
     expect(event.startAt).toBe(GALA.startAt);
   });
 });
+
+test('moving the timeline along ends the undo of earlier batches', async () => {
+  const { owner, event, path } = await newEvent(server.url);
+  const { id } = await owner.post(`${path}/moments`, { title: 'Cue', startsAt: GALA.startAt });
+  const { batchId } = await owner.post(`${path}/moments/batch`, { delete: [id] });
+  await owner.patch(path, { timeZone: 'Asia/Tokyo', moveTimeline: true, updatedAt: event.updatedAt });
+  expect((await owner.send('POST', `${path}/moments/batch/${batchId}/undo`)).message).toMatch(
+    'the event was moved',
+  );
+});
+
+test('a name of 80 emoji is 80 characters', async () => {
+  expect((await newEvent(server.url, { name: '🎉'.repeat(80) })).event.name).toHaveLength(160);
+});

@@ -23,6 +23,10 @@ export function changeEvent(draft: Draft, input: InferType<typeof eventChangeSch
 
   const days = daysMoved(before, after);
   if (moveTimeline && (rezoned || days !== 0)) {
+    // An undo would bring deleted moments back on the old dates.
+    draft.effect((trx) =>
+      trx.updateTable('batches').set({ undo: null }).where('eventId', '=', draft.eventId).execute(),
+    );
     for (const moment of draft.list('moments')) {
       draft.put('moments', { ...moment, ...moveAlong(moment, before, after, days) });
     }

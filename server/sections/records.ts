@@ -5,6 +5,7 @@ import { LIMITS } from '../../utils/model/limits';
 import type { Audience } from '../../utils/model/records';
 import { count } from '../../utils/words';
 import { checkFresh, findVisible } from '../book/admit';
+import type { Draft } from '../book/Draft';
 import type { Stored } from '../book/EventBook';
 import { contactRules } from '../contacts/contactRules';
 import { documentRules, folderRules } from '../documents/rules';
@@ -38,16 +39,16 @@ function save<K extends SectionKind>(writer: Writer, kind: K, fields: object, be
 const find = <K extends SectionKind>({ draft, me }: Writer, kind: K, id: string) =>
   findVisible(draft, me, kind, id) as Stored[K];
 
+export function checkRoom(draft: Draft, kind: SectionKind, more: number): void {
+  if (draft.count(kind) + more <= LIMITS.recordsPerSection) return;
+  throw new Refusal('too_large', `An event can have at most ${count(LIMITS.recordsPerSection, kind, kind)}`);
+}
+
 /** With an id that was used before, this is a repeat: it finds that record, and never revives a deleted one. */
 export function createRecord<K extends SectionKind>(writer: Writer, kind: K, fields: Fields): Stored[K] {
   const { draft } = writer;
   if (fields.id && draft.hasUsed(kind, fields.id)) return find(writer, kind, fields.id);
-  if (draft.count(kind) >= LIMITS.recordsPerSection) {
-    throw new Refusal(
-      'too_large',
-      `An event can have at most ${count(LIMITS.recordsPerSection, kind, kind)}`,
-    );
-  }
+  checkRoom(draft, kind, 1);
   return save(writer, kind, {
     id: fields.id ?? randomUUID(),
     eventId: draft.eventId,

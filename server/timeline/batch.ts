@@ -14,7 +14,7 @@ import type { Moment, ReminderChoice } from '../../utils/model/records';
 import { count } from '../../utils/words';
 import { activeMember } from '../book/admit';
 import type { Draft } from '../book/Draft';
-import { createRecord, deleteRecord, updateRecord } from '../sections/records';
+import { checkRoom, createRecord, deleteRecord, updateRecord } from '../sections/records';
 import { changeSchema, creationSchema } from '../sections/schemas';
 import type { Writer } from '../sections/SectionRules';
 import type { SheetUndo } from './sheets';
@@ -107,5 +107,6 @@ export function applyUndo(draft: Draft, undo: Undo): void {
       ),
     });
   }
+  checkRoom(draft, 'moments', 0);
   for (const choice of undo.reminders) if (activeMember(draft, choice.userId)) draft.put('reminders', choice);
 }

@@ -70,7 +70,10 @@ export const timelineFeature: Feature = (api, { db, jobs, now }) => {
       const batch = isId(batchId) ? await findBatch(eventId, batchId) : undefined;
       if (batch?.undone) return;
       if (!batch?.undo || batch.createdAt + UNDO_WINDOW < now()) {
-        throw new Refusal('not_found', 'This can no longer be undone (the limit is one day)');
+        throw new Refusal(
+          'not_found',
+          'This can no longer be undone: a day has passed, or the event was moved',
+        );
       }
       const undo = JSON.parse(batch.undo) as Undo;
       const { sheet } = undo;

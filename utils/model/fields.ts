@@ -18,7 +18,9 @@ const boundedText = (label: string, max: number, tidy: (typed: string) => string
   tidied(label, tidy)
     .test('storable', (value, { createError }) => {
       if (!value) return true;
-      if (value.length > max) return createError({ message: `${label} can have at most ${max} characters` });
+      // An emoji takes two of a string's units, and counts as one character.
+      if (value.length > 2 * max || (value.length > max && [...value].length > max))
+        return createError({ message: `${label} can have at most ${max} characters` });
       return !value.includes('\0') || createError({ message: `${label} holds a character that is not text` });
     })
     .meta({ jsonSchema: { maxLength: max } });
