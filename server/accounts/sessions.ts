@@ -1,7 +1,9 @@
 import type { FastifyRequest } from 'fastify';
 import { Refusal } from '../../utils/model/errors';
+import { oncePer } from '../../utils/oncePer';
 import { DAY } from '../../utils/time/days';
 import type { Context } from '../context';
+import { batched } from '../database/batched';
 import { inChunks } from '../database/inChunks';
 import type { Db } from '../database/tables';
 import { asOutage } from '../Outage';
@@ -29,17 +31,20 @@ export async function startSession(db: Db, userId: string, now: number): Promise
   return token;
 }
 
+const lookUpIn = oncePer((db: Db) =>
+  batched(async (tokenHashes) => {
+    const rows = await db.selectFrom('sessions').selectAll().where('tokenHash', 'in', tokenHashes).execute();
+    return new Map(rows.map((row) => [row.tokenHash, row]));
+  }),
+);
+
 export async function findSession(
   { db, now }: Context,
   token: string | undefined,
 ): Promise<Session | undefined> {
   if (!token) return undefined;
   const tokenHash = hashToken(token);
-  const row = await db
-    .selectFrom('sessions')
-    .select(['userId', 'usedAt'])
-    .where('tokenHash', '=', tokenHash)
-    .executeTakeFirst();
+  const row = await lookUpIn(db)(tokenHash);
   if (!row || now() - row.usedAt > SESSION_IDLE_LIMIT) return undefined;
   // Once a day is exact enough, and keeps reads from writing.
   if (now() - row.usedAt > DAY) {

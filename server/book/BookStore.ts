@@ -9,7 +9,7 @@ import { commit } from './commit';
 import { Draft } from './Draft';
 import { EventBook, type Entry, type StoredKind } from './EventBook';
 
-/** Of serialised records; the parsed copies take about as much again. */
+/** Measured as JSON, which is close to what the records take in memory. */
 const CACHE_BYTES = 128 * 1024 * 1024;
 
 export const notAMember = (): Refusal => new Refusal('not_a_member', 'You are not a member of this event');
@@ -142,7 +142,7 @@ export class BookStore {
         id,
         revision,
         record: data === null ? null : (JSON.parse(data) as Entry['record']),
-        json: data,
+        size: data?.length ?? 0,
       })),
     );
     this.keep(book);

@@ -12,8 +12,8 @@ export interface Entry<K extends StoredKind = StoredKind> {
   revision: number;
   /** Null for a tombstone. */
   record: Stored[K] | null;
-  /** The record, serialised once for every reader. */
-  json: string | null;
+  /** The length of its JSON. */
+  size: number;
 }
 
 /** An event with nothing withheld. Whatever leaves the server must pass `accessFor` first. */
@@ -92,7 +92,7 @@ export class EventBook implements BookView {
       (this.entries[entry.kind] as Map<string, Entry>).set(entry.id, entry);
       this.history.push(entry);
       this.revision = entry.revision;
-      this.bytes += (entry.json?.length ?? 0) - (previous?.json?.length ?? 0);
+      this.bytes += entry.size - (previous?.size ?? 0);
       this.counts.set(
         entry.kind,
         this.count(entry.kind) + (entry.record ? 1 : 0) - (previous?.record ? 1 : 0),

@@ -49,14 +49,20 @@ async function indexMembers(trx: Db, draft: Draft): Promise<void> {
 export async function commit(database: Database, draft: Draft): Promise<Entry[] | null> {
   // Not the base's revision: the cached book moves on whenever this process hears of another's write.
   const { eventId, revision, effects, deletesEvent } = draft;
-  const entries = draft.changes.map(({ kind, id, after }): Entry => ({
+  const { changes } = draft;
+  const records = changes.map(({ kind, id, after }) => ({
+    kind,
+    id,
+    json: after ? JSON.stringify(after) : null,
+  }));
+  const entries = changes.map(({ kind, id, after }, index): Entry => ({
     kind,
     id,
     revision,
     record: after ?? null,
-    json: after ? JSON.stringify(after) : null,
+    size: records[index]?.json?.length ?? 0,
   }));
-  const write = { eventId, revision, records: entries };
+  const write = { eventId, revision, records };
   const isRecordsOnly =
     effects.length === 0 &&
     !deletesEvent &&

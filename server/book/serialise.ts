@@ -22,14 +22,18 @@ const pieces = new LRUCache<string, Piece>({
   sizeCalculation: ({ bytes }) => bytes.length,
 });
 
-const memberViews = new WeakMap<Membership, Partial<Record<string, string>>>();
+const jsonFor = (me: Membership, { kind, record }: Entry): string =>
+  JSON.stringify(kind === 'members' ? memberAsSeenBy(me, record as Membership) : record);
 
-function jsonFor(me: Membership, entry: Entry): string {
-  if (entry.kind !== 'members') return entry.json as string;
-  const member = entry.record as Membership;
-  let views = memberViews.get(member);
-  if (!views) memberViews.set(member, (views = {}));
-  return (views[memberDetailFor(me, member)] ??= JSON.stringify(memberAsSeenBy(me, member)));
+/** A change goes to every socket within one turn of the event loop, and is serialised once for them all. */
+const thisTurn = new Map<Entry, Partial<Record<string, string>>>();
+
+function sharedJsonFor(me: Membership, entry: Entry): string {
+  if (thisTurn.size === 0) setImmediate(() => thisTurn.clear());
+  let views = thisTurn.get(entry);
+  if (!views) thisTurn.set(entry, (views = {}));
+  const view = entry.kind === 'members' ? memberDetailFor(me, entry.record as Membership) : 'whole';
+  return (views[view] ??= jsonFor(me, entry));
 }
 
 export const cursorFor = (book: EventBook, me: Membership): string =>
@@ -86,7 +90,8 @@ function changes(book: EventBook, me: Membership, revision: number): Part[] {
     if (kind === 'event') {
       fields += `,"event":${JSON.stringify(eventAsSeenBy(me, book.event))}`;
     } else if (record && access(kind, record as FullRecords[Kind]) !== 'none') {
-      if (!arrived.get(kind)?.push(jsonFor(me, entry))) arrived.set(kind, [jsonFor(me, entry)]);
+      const json = sharedJsonFor(me, entry);
+      if (!arrived.get(kind)?.push(json)) arrived.set(kind, [json]);
       if (record === me) fields += `,"me":${JSON.stringify(me)}`;
     } else if (kind !== 'reminders' || !record || (record as ReminderChoice).userId === me.userId) {
       // Someone else's reminder was never in this book, so its change wakes nobody else.

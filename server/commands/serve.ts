@@ -2,6 +2,7 @@ import { fileURLToPath } from 'node:url';
 import { SECOND } from '../../utils/time/days';
 import type { Environment } from '../settings';
 import { startServer, type RunningServer } from '../startServer';
+import { keepHeapSmall } from './keepHeapSmall';
 
 /** Background work that is cut short is taken up again by the next process. */
 const STOP_DEADLINE = 25 * SECOND;
@@ -23,6 +24,7 @@ export async function serve(env: Environment): Promise<RunningServer> {
     if (error.syscall !== 'listen') throw error;
     throw new Error('Cannot listen there. Choose another PORT or HOST.', { cause: error });
   });
+  keepHeapSmall();
   for (const signal of ['SIGTERM', 'SIGINT']) process.once(signal, () => void stopOnSignal(server));
   console.log(`Production Book is running at ${server.url}`);
   return server;

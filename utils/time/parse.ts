@@ -3,9 +3,9 @@ const INSTANT =
 
 /** Whether this is a real `YYYY-MM-DD` from 1900 to 2199. `Date.parse` alone accepts 30 February. */
 export function isDay(text: string): boolean {
-  if (!/^(19|20|21)\d\d-\d\d-\d\d$/.test(text)) return false;
-  const midnight = new Date(`${text}T00:00:00Z`);
-  return midnight.getUTCDate() === Number(text.slice(8));
+  if (!/^(19|20|21)\d\d-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])$/.test(text)) return false;
+  const date = Number(text.slice(8));
+  return date <= 28 || new Date(`${text}T00:00:00Z`).getUTCDate() === date;
 }
 
 export const isClock = (text: string): boolean => /^([01]\d|2[0-3]):[0-5]\d$/.test(text);
