@@ -1,7 +1,7 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, useState } from 'react';
 import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
-import type { Listed } from '../ui/GroupedList';
+import { HEADING_HEIGHT, type Listed } from '../ui/GroupedList';
 
 /** Less than this is a tremor, not someone looking elsewhere. */
 const SCROLLED_AWAY = 40;
@@ -23,7 +23,7 @@ export function useFollowedRow<Item>(rowIndex: number) {
     if (!list || !isLoaded || isAway || !hasRow) return;
     restingAt.current = null;
     let timer: ReturnType<typeof setTimeout>;
-    void list.scrollToIndex({ index }).then(() => {
+    void list.scrollToIndex({ index, viewOffset: -HEADING_HEIGHT }).then(() => {
       timer = setTimeout(
         () => (restingAt.current = listRef.current?.getAbsoluteLastScrollOffset() ?? 0),
         200,
