@@ -69,7 +69,10 @@ async function watch(person, event) {
 }
 
 test('a hidden moment, contact or document reaches nobody outside its audience, by any way', async () => {
-  const { owner, event, path, addMember } = await newEvent(server.url, { startAt: at(-1440), endAt: at(1440) });
+  const { owner, event, path, addMember } = await newEvent(server.url, {
+    startAt: at(-1440),
+    endAt: at(1440),
+  });
   const caterer = await addMember('Caterer', 'supplier', { canChat: true });
   const outsiders = [
     await addMember('Florist', 'supplier', { canChat: true }),
