@@ -16,4 +16,7 @@ config.resolver.blockList = [
   ),
 ];
 
+// Metro's cache is shared by the whole machine, and holds the absolute path of each DOM component.
+config.cacheVersion = __dirname;
+
 module.exports = config;
