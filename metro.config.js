@@ -16,6 +16,21 @@ config.resolver.blockList = [
   ),
 ];
 
+// date-fns-tz takes one function from date-fns through its index, which would bring 300 modules along.
+config.resolver.resolveRequest = (context, name, platform) =>
+  context.resolveRequest(
+    context,
+    name === 'date-fns' && context.originModulePath.includes('date-fns-tz')
+      ? 'date-fns/getDefaultOptions'
+      : name,
+    platform,
+  );
+
+// A module runs when it is first used, and not at the start. One that must always run is imported without a name.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: true },
+});
+
 // Metro's cache is shared by the whole machine, and holds the absolute path of each DOM component.
 config.cacheVersion = __dirname;
 

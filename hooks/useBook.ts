@@ -1,10 +1,10 @@
-import { createContext, useContext, useEffect } from 'react';
+import { createContext, useContext, useEffect, useState } from 'react';
 import { create } from 'zustand';
 import { connectionStore } from '../lib/api/connection';
 import { bookStore } from '../lib/book/store';
 import { openEvent } from '../lib/book/sync';
 import { narrowBook } from '../utils/book/narrowBook';
-import type { Book, ById, Kind, Records } from '../utils/model/book';
+import { KINDS, type Book, type ById, type Kind, type Records } from '../utils/model/book';
 import type { Membership, Section } from '../utils/model/people';
 import type { EventInfo } from '../utils/model/records';
 import { oncePer } from '../utils/oncePer';
@@ -50,6 +50,14 @@ export const useRecords = <K extends Kind>(kind: K): Records[K][] =>
 
 export const useRecord = <K extends Kind>(kind: K, id: string | null | undefined): Records[K] | undefined =>
   useBook((book) => (id && Object.hasOwn(book[kind], id) ? (book[kind][id] as Records[K]) : undefined));
+
+/** Whether a record with this id is in the book, or has been since this component was first drawn. */
+export function useHasArrived(id: string | undefined): boolean {
+  const isThere = useBook((book) => id !== undefined && KINDS.some((kind) => Object.hasOwn(book[kind], id)));
+  const [wasThere, setWasThere] = useState(isThere);
+  if (isThere && !wasThere) setWasThere(true);
+  return wasThere;
+}
 
 /** True while the owner views someone else's book: nothing may be written, marked read or confirmed. */
 export function useIsViewingAs(): boolean {

@@ -4,4 +4,5 @@ import './files/service';
 import './location/service';
 import './notifications/service';
 import './showDay/service';
+import './tasks/ticking';
 import './openLibrary';

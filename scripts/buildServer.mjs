@@ -1,4 +1,4 @@
-import { chmodSync, rmSync } from 'node:fs';
+import { chmodSync, readFileSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
 import { filesIn, ROOT, whenChanged } from './run.mjs';
 
@@ -10,6 +10,7 @@ export const buildServer = () =>
       const dist = join(ROOT, 'dist');
       for (const file of filesIn(dist))
         if (file.endsWith('.mjs') && !file.startsWith(join(dist, 'web'))) rmSync(file);
+      const { dependencies } = JSON.parse(readFileSync(join(ROOT, 'package.json')));
       const { build } = await import('esbuild');
       // Split, so that a command loads only what it uses.
       await build({
@@ -19,7 +20,8 @@ export const buildServer = () =>
         outExtension: { '.js': '.mjs' },
         bundle: true,
         splitting: true,
-        packages: 'external',
+        // The rest is bundled: of date-fns' 300 modules a command would load all, and needs a few.
+        external: Object.keys(dependencies),
         platform: 'node',
         format: 'esm',
         target: 'node20',

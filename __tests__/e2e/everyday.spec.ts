@@ -35,11 +35,34 @@ test('Tab stays inside a sheet, and Escape closes one layer at a time', async ({
   await expect(field(sheet, 'Name')).not.toBeFocused();
   await page.keyboard.press('Escape');
   await expect(button(page, 'Keep editing')).toBeFocused();
+  await page.keyboard.press('Shift+Tab');
+  await expect(button(page, 'Discard')).toBeFocused();
   await page.keyboard.press('Escape');
   await expect(button(page, 'Keep editing')).toBeHidden();
   await page.keyboard.press('Escape');
   await button(page, 'Discard').press('Enter');
   await expect(sheet).toBeHidden();
+});
+
+test('a link to a record that is newer than the stored book opens its form', async ({ server, device }) => {
+  const { owner, event, path } = await newEvent(server.url);
+  const page = await device(owner, `/events/${event.id}/tasks`);
+  await expect.poll(async () => (await storedKeys(page)).join()).toContain('/syncedAt');
+  await page.goto('about:blank');
+  const task = await owner.post(`${path}/tasks`, { title: 'Return the keys' });
+  await page.goto(`/events/${event.id}/tasks/edit/${task.id}`);
+  await expect(field(page, 'Title')).toHaveValue('Return the keys');
+  await expect(button(page, 'Save')).toBeEnabled();
+});
+
+test('removing a member does not ask about unsaved permissions', async ({ server, device }) => {
+  const { owner, event, addMember } = await newEvent(server.url);
+  const { memberId } = await addMember('Ben');
+  const page = await device(owner, `/events/${event.id}/people/member/${memberId}`);
+  await page.getByRole('radio', { name: /^Client/ }).click();
+  await button(page, 'Remove from event').click();
+  await button(page, 'Remove').click();
+  await expect(page).toHaveURL(/\/people$/);
 });
 
 test('Space works a switch, a checkbox and a radio', async ({ server, device }) => {

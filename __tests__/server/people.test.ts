@@ -203,6 +203,30 @@ describe('members', () => {
     expect(text).not.toContain(ben.email);
   });
 
+  test('removing a former owner replaces the invitation links that they saw, and lets nobody back', async () => {
+    const { owner, event, path, addMember } = await newEvent(server.url);
+    const [ben, cy, dee] = [
+      await addMember('Ben'),
+      await signUp(server.url, 'Cy'),
+      await signUp(server.url, 'Dee'),
+    ];
+    const [toCy, toDee] = await owner.post(`${path}/invitations`, {
+      emails: [cy.email, dee.email],
+      role: 'team',
+    });
+    await owner.delete(`${path}/members/${(await dee.post('/api/join', { code: event.inviteCode })).id}`);
+    const { me } = await owner.get(`${path}/book`);
+    await owner.post(`${path}/transfer`, { memberId: ben.memberId });
+    await ben.delete(`${path}/members/${me.id}`);
+
+    const mailed = ({ email }) => ({ invitation: server.linkFor(email).pathname.split('/').pop() });
+    const otherAccount = await signUp(server.url, 'Olivia again');
+    for (const { invitation } of [toCy, toDee])
+      expect((await join(otherAccount, { invitation })).status).toBe(404);
+    expect((await join(dee, mailed(dee))).status).toBe(404);
+    expect((await join(cy, mailed(cy))).body).toMatchObject({ id: toCy.id, status: 'active' });
+  });
+
   test('an event always has exactly one owner', async () => {
     const { owner, path, addMember } = await newEvent(server.url);
     const ben = await addMember('Ben', 'client');

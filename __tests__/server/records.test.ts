@@ -191,3 +191,13 @@ describe('catching up', () => {
     socket.close();
   });
 });
+
+test('a status sent with a new or changed task counts as a tick', async () => {
+  const { owner, path } = await newEvent(server.url);
+  const task = await owner.post(`${path}/tasks`, { title: 'Book the band', status: 'done' });
+  expect(task).toMatchObject({ status: 'done', doneBy: owner.id, doneAt: task.updatedAt });
+  const renamed = await owner.patch(`${path}/tasks/${task.id}`, { ...task, title: 'Book the trio' });
+  expect(renamed).toMatchObject({ status: 'done', doneAt: task.doneAt });
+  const reopened = await owner.patch(`${path}/tasks/${task.id}`, { ...renamed, status: 'open' });
+  expect(reopened).toMatchObject({ status: 'open', doneBy: null, doneAt: null });
+});

@@ -15,7 +15,7 @@ const PORT_FLAGS = ['master', 'volume', 'filer', 's3'].flatMap((part) => [
 ]);
 
 /** A throw-away SeaweedFS on loopback, which checks signatures as S3 does. `settings` point a server at it. */
-export async function startSeaweed() {
+async function startSeaweed() {
   const weed = onPath('weed');
   if (!weed) throw new Error("These tests need SeaweedFS's weed on the PATH. .ci/run installs it.");
   const folder = mkdtempSync(join(tmpdir(), 'production-book-s3-'));

@@ -7,7 +7,7 @@ import { magicLinkUseSchema, passwordChangeSchema } from '../../utils/model/acco
 import type { ScreenProps } from '../shell/routes';
 import { Button } from '../ui/Button';
 import { Text } from '../ui/Text';
-import { TextField } from '../ui/TextField';
+import { NEW_PASSWORD, TextField } from '../ui/TextField';
 import { AuthFrame } from './AuthFrame';
 
 const resetSchema = passwordChangeSchema.pick(['password']);
@@ -79,16 +79,7 @@ export function MagicLinkScreen({ route, navigation }: ScreenProps<'MagicLink'>)
       {user && (
         <Text tone="muted">{`You are signed in as ${user.email}. A link for another address replaces that account on this device, with anything it has not sent.`}</Text>
       )}
-      {isReset && (
-        <TextField
-          label="New password"
-          hint="8 characters or more"
-          secureTextEntry
-          autoComplete="new-password"
-          autoCapitalize="none"
-          {...draft.field('password')}
-        />
-      )}
+      {isReset && <TextField label="New password" {...NEW_PASSWORD} {...draft.field('password')} />}
     </AuthFrame>
   );
 }

@@ -3,7 +3,7 @@ import { signUp } from '../../hooks/useSession';
 import { signUpSchema } from '../../utils/model/accountSchemas';
 import type { ScreenProps } from '../shell/routes';
 import { Button } from '../ui/Button';
-import { TextField } from '../ui/TextField';
+import { NEW_PASSWORD, TextField } from '../ui/TextField';
 import { AuthFrame, EMAIL_INPUT } from './AuthFrame';
 
 export function SignUpScreen({ navigation }: ScreenProps<'SignUp'>) {
@@ -25,14 +25,7 @@ export function SignUpScreen({ navigation }: ScreenProps<'SignUp'>) {
         {...draft.field('displayName')}
       />
       <TextField label="E-mail" {...EMAIL_INPUT} {...draft.field('email')} />
-      <TextField
-        label="Password"
-        hint="8 characters or more"
-        secureTextEntry
-        autoComplete="new-password"
-        autoCapitalize="none"
-        {...draft.field('password')}
-      />
+      <TextField label="Password" {...NEW_PASSWORD} {...draft.field('password')} />
     </AuthFrame>
   );
 }

@@ -33,10 +33,15 @@ function MemberForm({ member }: { member: Membership }) {
   const hasJoined = member.status === 'active';
 
   const removing = useAction(async () => {
+    const replaced = member.wasOwner
+      ? ' The invite code and the links of open invitations are replaced, since they know them.'
+      : member.joinedByCode
+        ? ' The invite code is replaced, since they know it.'
+        : '';
     const question = hasJoined
       ? {
           title: `Remove ${name}?`,
-          text: `The book leaves their devices when they next connect.${member.joinedByCode ? ' The invite code is replaced, since they know it.' : ''}`,
+          text: `The book leaves their devices when they next connect.${replaced}`,
           confirm: 'Remove',
         }
       : {
@@ -63,10 +68,13 @@ function MemberForm({ member }: { member: Membership }) {
   }
 
   return (
-    <FormSheet title={name} editor={{ ...editor, isGone: editor.isGone && !removing.busy }}>
+    <FormSheet
+      title={name}
+      editor={removing.busy ? { ...editor, isGone: false, draft: { ...draft, isDirty: false } } : editor}
+    >
       <Line gap={14} wrap>
         <Avatar person={member} size={48} />
-        <Text tone="muted" selectable style={{ flex: 1, minWidth: 140 }}>
+        <Text tone="muted" selectable style={{ flex: 1, minWidth: 220 }}>
           {hasJoined ? dotted(member.email, member.phone) : 'Invited, has not joined yet'}
         </Text>
         <ReachButtons name={name} phone={member.phone} whatsapp={member.phone} only={['call', 'whatsapp']} />

@@ -1,7 +1,7 @@
 import { mdiLockOutline } from '@mdi/js';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
-import { useBook, useIsViewingAs, useMe } from '../../hooks/useBook';
+import { useBook, useHasArrived, useIsViewingAs, useMe } from '../../hooks/useBook';
 import { panesOf } from '../../utils/access/panes';
 import type { Membership, Section } from '../../utils/model/people';
 import { EditEventSheet } from '../events/EventSheets';
@@ -33,12 +33,14 @@ function EventSheet({ section, sheet, id }: Routes['Sheet']) {
   useEffect(() => navigation.setOptions({ title }), [navigation, title]);
   // Judged on opening: someone who loses the right mid-sentence keeps their draft, and saving says why not.
   const [couldEdit] = useState(() => mayEdit(me, section) && !isViewingAs);
+  // A link can be newer than the stored book. Its form then starts when the record does arrive.
+  const hasArrived = useHasArrived(id);
 
   const module = section === 'book' ? BOOK : panesOf(me).includes(section) ? PANES[section] : undefined;
   const found = {
     Content: named(module?.sheets, sheet) ?? (couldEdit ? named(module?.editorSheets, sheet) : undefined),
   };
-  if (found.Content) return <found.Content id={id} />;
+  if (found.Content) return <found.Content key={String(hasArrived)} id={id} />;
   return (
     <Sheet title="Not available" bare>
       <EmptyState

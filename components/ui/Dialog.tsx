@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { Backdrop } from './Backdrop';
 import { Button } from './Button';
 import { Icon } from './Icon';
 import { Card, Line } from './layout';
@@ -51,19 +52,6 @@ export function Dialog({ title, onClose, onGone, buttons, bare, children }: Prop
         <Backdrop onPress={onClose} />
       </KeyboardAvoidingView>
     </Modal>
-  );
-}
-
-/** Pointers only: keyboards and screen readers have the close button. */
-export function Backdrop({ onPress }: { onPress(): void }) {
-  return (
-    <Pressable
-      aria-hidden
-      focusable={false}
-      tabIndex={-1}
-      onPress={onPress}
-      style={StyleSheet.absoluteFill}
-    />
   );
 }
 

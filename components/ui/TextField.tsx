@@ -7,6 +7,14 @@ import { RADIUS, TARGET, usePalette } from './theme';
 /** What Enter does in the one-line fields below it. */
 export const SubmitContext = createContext<(() => unknown) | undefined>(undefined);
 
+export const NEW_PASSWORD = {
+  hint: '8 characters or more',
+  secureTextEntry: true,
+  autoComplete: 'new-password',
+  autoCapitalize: 'none',
+  autoCorrect: false,
+} as const;
+
 interface Props extends FieldProps, Omit<TextInputProps, 'label' | 'error' | 'value' | 'onChange' | 'theme'> {
   value: string | null | undefined;
   onChange(text: string): void;

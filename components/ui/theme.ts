@@ -1,6 +1,6 @@
 import { createContext, useContext } from 'react';
 import { Platform } from 'react-native';
-import { MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+import { DefaultTheme, type MD3Theme } from 'react-native-paper';
 import { mix, standingOut } from '../../utils/colour';
 
 /** The web build carries only Inter's Latin letters, and a browser would draw other scripts in a serif. */
@@ -70,16 +70,20 @@ export const PaletteContext = createContext(makePalette(false, '#0f6b5c'));
 
 export const usePalette = (): Palette => useContext(PaletteContext);
 
+/** Importing Paper's dark theme would bring its whole index into the bundle. */
 export function paperTheme(palette: Palette): MD3Theme {
-  const base = palette.isDark ? MD3DarkTheme : MD3LightTheme;
   const fonts = Object.fromEntries(
-    Object.entries(base.fonts).map(([name, font]) => [name, { ...font, fontFamily: FONT, letterSpacing: 0 }]),
+    Object.entries(DefaultTheme.fonts).map(([name, font]) => [
+      name,
+      { ...font, fontFamily: FONT, letterSpacing: 0 },
+    ]),
   );
   return {
-    ...base,
+    ...DefaultTheme,
+    dark: palette.isDark,
     fonts: fonts as MD3Theme['fonts'],
     colors: {
-      ...base.colors,
+      ...DefaultTheme.colors,
       primary: palette.accent,
       onPrimary: palette.onAccent,
       primaryContainer: palette.accentGround,
@@ -88,6 +92,8 @@ export function paperTheme(palette: Palette): MD3Theme {
       surfaceVariant: palette.inset,
       onSurface: palette.text,
       onSurfaceVariant: palette.muted,
+      surfaceDisabled: palette.line,
+      onSurfaceDisabled: palette.outline,
       outline: palette.outline,
       error: palette.danger,
     },

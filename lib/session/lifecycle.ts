@@ -57,7 +57,7 @@ export async function lockSession(): Promise<void> {
   await writeToken(null);
 }
 
-export async function wipeDevice(): Promise<void> {
+async function wipeDevice(): Promise<void> {
   // On the web they are not loaded until someone is signed in.
   await import('../services');
   await emit('wiped');

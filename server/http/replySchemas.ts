@@ -69,6 +69,7 @@ const membership = fieldsOf<Membership>({
   invitedEmail: orNull(TEXT),
   invitation: orNull(TEXT),
   joinedByCode: orNull(FLAG),
+  wasOwner: orNull(FLAG),
 });
 
 /** The name of each kind's schema. */

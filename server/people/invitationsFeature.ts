@@ -1,14 +1,14 @@
 import { Refusal } from '../../utils/model/errors';
 import { invitationsSchema, joinSchema } from '../../utils/model/eventSchemas';
 import { STARTING_PERMISSIONS } from '../../utils/access/startingPermissions';
-import { ROLE_LABELS, type GuestRole, type Membership } from '../../utils/model/people';
+import type { GuestRole, Membership } from '../../utils/model/people';
 import { DAY } from '../../utils/time/days';
-import { formatEventDates } from '../../utils/time/format';
 import { limitGuesses, strikeWithinCaps } from '../accounts/strikes';
 import { randomToken } from '../accounts/tokens';
 import { loadUser } from '../accounts/users';
 import type { Draft } from '../book/Draft';
 import type { Feature } from '../context';
+import { mailInvitation } from './invitationLinks';
 import { joinByCode, joinByInvitation } from './joining';
 import { checkRoomFor, newMembership } from './memberships';
 
@@ -66,18 +66,10 @@ export const invitationsFeature: Feature = (api, context) => {
       }
       const members = await api.write(call, 'owner', (draft) => invite(draft, emails, call.body.role));
 
-      const { event } = call.book;
-      return members.map((member) => {
-        if (member.status !== 'invited') return { ...member, link: null };
-        const link = `${context.publicUrl()}/invitation/${member.invitation}`;
-        context.mail.send({
-          to: member.invitedEmail as string,
-          subject: `You are invited to ${event.name}`,
-          text: `${call.me.displayName} invites you to the production book of ${event.name} (${formatEventDates(event)}) as: ${ROLE_LABELS[member.role]}. This link is yours alone and works once.`,
-          link,
-        });
-        return { ...member, link };
-      });
+      return members.map((member) => ({
+        ...member,
+        link: member.status === 'invited' ? mailInvitation(context, call.book.event, call.me, member) : null,
+      }));
     },
   );
 };

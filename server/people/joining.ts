@@ -39,7 +39,7 @@ export async function joinByCode(context: Context, user: UserRow, typed: string)
 /** A link that someone held when they were removed is no decision to have them back. */
 function predatesRemoval({ base }: Draft, invited: Membership, user: UserRow): boolean {
   const revisionOf = (member?: Membership) => base.entry('members', member?.id ?? '')?.revision ?? 0;
-  return revisionOf(invited) < revisionOf(base.memberOf(user.id));
+  return revisionOf(invited) <= revisionOf(base.memberOf(user.id));
 }
 
 export async function joinByInvitation(

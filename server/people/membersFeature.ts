@@ -6,6 +6,7 @@ import { checkFresh } from '../book/admit';
 import type { Draft } from '../book/Draft';
 import type { Feature } from '../context';
 import { newInviteCode } from '../events/inviteCode';
+import { replaceInvitations } from './invitationLinks';
 import { endMembership } from './memberships';
 
 function findMember(draft: Draft, id: string): Membership {
@@ -15,7 +16,7 @@ function findMember(draft: Draft, id: string): Membership {
   return member;
 }
 
-export const membersFeature: Feature = (api) => {
+export const membersFeature: Feature = (api, context) => {
   api.change(
     'PATCH /api/events/:eventId/members/:id',
     { summary: "Change a member's role or permissions", needs: 'owner', body: memberChangeSchema },
@@ -42,6 +43,7 @@ export const membersFeature: Feature = (api) => {
       if (member.joinedByCode && !leaves) {
         draft.put('event', { ...draft.event, ...newInviteCode(draft.event.inviteCodeRole, draft.now) });
       }
+      if (member.wasOwner && !leaves) replaceInvitations(context, draft, me);
     },
   );
 
@@ -59,7 +61,13 @@ export const membersFeature: Feature = (api) => {
       }
       draft.put('members', { ...heir, role: 'owner', ...STARTING_PERMISSIONS.owner });
       // Having seen the code, the former owner counts as someone who joined with it.
-      draft.put('members', { ...me, role: 'team', ...STARTING_PERMISSIONS.team, joinedByCode: true });
+      draft.put('members', {
+        ...me,
+        role: 'team',
+        ...STARTING_PERMISSIONS.team,
+        joinedByCode: true,
+        wasOwner: true,
+      });
       draft.put('event', { ...draft.event, ownerId: heir.userId });
     },
   );

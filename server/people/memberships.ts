@@ -22,6 +22,7 @@ export const newMembership = (eventId: string, role: Role): Unsaved => ({
   invitedEmail: null,
   invitation: null,
   joinedByCode: false,
+  wasOwner: false,
   joinedAt: null,
   ...STARTING_PERMISSIONS[role],
 });

@@ -5,6 +5,7 @@ import { dueAtOf, typedDue } from '../../utils/tasks/due';
 import { findVisible } from '../book/admit';
 import type { Draft } from '../book/Draft';
 import type { Feature } from '../context';
+import { statusSetBy } from './taskRules';
 
 /** A due date without a time is a date and not an instant, so it follows the event into a new zone. */
 function keepDueDates(draft: Draft): void {
@@ -35,15 +36,7 @@ export const tasksFeature: Feature = (api, { books }) => {
           `${name} ${task.status === 'done' ? 'ticked' : 'reopened'} it in the meantime`,
         );
       }
-      const done = status === 'done';
-      return draft.put('tasks', {
-        ...task,
-        status,
-        doneBy: done ? userId : null,
-        doneAt: done ? draft.nowIso : null,
-        statusBy: userId,
-        statusAt: draft.nowIso,
-      });
+      return draft.put('tasks', { ...task, ...statusSetBy(userId, status, draft.nowIso) });
     },
   );
 };

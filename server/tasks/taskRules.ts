@@ -1,5 +1,12 @@
 import { Refusal } from '../../utils/model/errors';
+import type { Task } from '../../utils/model/records';
 import type { SectionRules } from '../sections/SectionRules';
+
+/** The status, with who set it and when. */
+export function statusSetBy(userId: string | null, status: Task['status'], at: string) {
+  const done = status === 'done';
+  return { status, doneBy: done ? userId : null, doneAt: done ? at : null, statusBy: userId, statusAt: at };
+}
 
 export const taskRules: SectionRules<'tasks'> = {
   defaults: ({ draft, me }) => ({
@@ -14,7 +21,7 @@ export const taskRules: SectionRules<'tasks'> = {
     createdBy: me.userId as string,
     createdAt: draft.nowIso,
   }),
-  settle(task, before, { draft }) {
+  settle(task, before, { draft, me }) {
     // Someone who loses Tasks keeps theirs, so that a slip in the permission grid loses nothing.
     for (const userId of task.assigneeIds.filter((id) => !before?.assigneeIds.includes(id))) {
       const member = draft.memberOf(userId);
@@ -26,6 +33,7 @@ export const taskRules: SectionRules<'tasks'> = {
         );
       }
     }
-    return task;
+    const isTicked = task.status !== (before?.status ?? 'open');
+    return isTicked ? { ...task, ...statusSetBy(me.userId, task.status, draft.nowIso) } : task;
   },
 };

@@ -8,7 +8,7 @@ import {
 import { isRefusal, Refusal, STALE_MESSAGE } from '../../utils/model/errors';
 import { id } from '../../utils/model/fields';
 import { LIMITS } from '../../utils/model/limits';
-import { parseInput } from '../../utils/model/parseInput';
+import { parseInput, rowParser } from '../../utils/model/parseInput';
 import { momentSchema } from '../../utils/model/recordSchemas';
 import type { Moment, ReminderChoice } from '../../utils/model/records';
 import { count } from '../../utils/words';
@@ -53,8 +53,8 @@ export function sheetOf({ sheet }: InferType<typeof batchSchema>): SheetInput | 
   return (
     sheet && {
       ...sheet,
-      columns: each('sheet.columns', sheet.columns, (item) => parseInput(rememberedColumnSchema, item)),
-      rows: each('sheet.rows', sheet.rows, (item) => parseInput(rememberedRowSchema, item)),
+      columns: each('sheet.columns', sheet.columns, rowParser(rememberedColumnSchema)),
+      rows: each('sheet.rows', sheet.rows, rowParser(rememberedRowSchema)),
     }
   );
 }
@@ -64,14 +64,15 @@ export function applyBatch(writer: Writer, batch: InferType<typeof batchSchema>)
   if (create.length + update.length + remove.length > LIMITS.batchChanges) {
     throw new Refusal('too_large', `A batch can have at most ${count(LIMITS.batchChanges, 'change')}`);
   }
+  const [parseChange, parseNew] = [rowParser(changedMoment), rowParser(newMoment)];
   each('delete', remove, (item) =>
     deleteRecord(writer, 'moments', parseInput(deletedMoment, { id: item }).id),
   );
   each('update', update, (item) => {
-    const fields = parseInput(changedMoment, item);
+    const fields = parseChange(item);
     updateRecord(writer, 'moments', fields.id, fields);
   });
-  each('create', create, (item) => createRecord(writer, 'moments', parseInput(newMoment, item)));
+  each('create', create, (item) => createRecord(writer, 'moments', parseNew(item)));
 }
 
 export interface Undo {

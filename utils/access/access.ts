@@ -115,5 +115,6 @@ export function memberAsSeenBy(viewer: Viewer, member: Membership): Member {
     invitedEmail: null,
     invitation: null,
     joinedByCode: null,
+    wasOwner: null,
   };
 }

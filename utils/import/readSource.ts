@@ -6,7 +6,7 @@ import type { Source } from './openSource';
 import type { Pace } from './reading';
 import type { Field, Mapping } from './sheet/fields';
 import { findLayout, type Column, type Layout } from './sheet/findLayout';
-import { readSheet, type SheetChoices, type SheetReading } from './sheet/readSheet';
+import { emptyReading, readSheet, type SheetChoices, type SheetReading } from './sheet/readSheet';
 
 export interface ReadChoices extends Partial<SheetChoices> {
   worksheet?: string | null;
@@ -26,15 +26,7 @@ export interface SourceReading extends SheetReading {
   missing: Field[];
 }
 
-const NO_ROWS = {
-  chosenDay: null,
-  rows: [],
-  errors: [],
-  skipped: [],
-  ambiguous: null,
-  dateOrder: null,
-  firstDay: null,
-};
+const NO_ROWS = { ...emptyReading(), chosenDay: null };
 
 const missingFrom = (mapping: Mapping) =>
   (['title', 'start'] as const).filter((field) => !mapping.includes(field));

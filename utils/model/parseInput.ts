@@ -41,16 +41,40 @@ function parseField({ name, schema, maxEntries }: FieldRule, value: unknown): un
   }
 }
 
-/**
- * The fields of `input` that `schema` names, checked and tidied. Absent fields stay absent, so the same
- * function serves creating and changing. Throws a Refusal that names the first bad field.
- */
-export function parseInput<S extends AnyObjectSchema>(schema: S, input: unknown): InferType<S> {
+function parseWith(
+  schema: AnyObjectSchema,
+  input: unknown,
+  parse: typeof parseField,
+): Record<string, unknown> {
   if (!isPlainObject(input)) throw new Refusal('invalid', 'The request must hold a JSON object');
   const parsed: Record<string, unknown> = {};
   for (const rule of rulesOf(schema)) {
     const value = input[rule.name];
-    if (value !== undefined || rule.required) parsed[rule.name] = parseField(rule, value);
+    if (value !== undefined || rule.required) parsed[rule.name] = parse(rule, value);
   }
   return parsed;
+}
+
+/**
+ * The fields of `input` that `schema` names, checked and tidied. Absent fields stay absent, so the same
+ * function serves creating and changing. Throws a Refusal that names the first bad field.
+ */
+export const parseInput = <S extends AnyObjectSchema>(schema: S, input: unknown): InferType<S> =>
+  parseWith(schema, input, parseField);
+
+const isSameValue = (a: unknown, b: unknown): boolean =>
+  a === b ||
+  (Array.isArray(a) && Array.isArray(b) && a.length === b.length && a.every((entry, at) => entry === b[at]));
+
+/** `parseInput` for the rows of one request. Most fields repeat the row before, and are then not checked again. */
+export function rowParser<S extends AnyObjectSchema>(schema: S): (row: unknown) => InferType<S> {
+  const latest = new Map<FieldRule, { value: unknown; parsed: unknown }>();
+  function parseUnlessRepeated(rule: FieldRule, value: unknown): unknown {
+    const before = latest.get(rule);
+    if (before && isSameValue(before.value, value)) return before.parsed;
+    const parsed = parseField(rule, value);
+    latest.set(rule, { value, parsed });
+    return parsed;
+  }
+  return (row) => parseWith(schema, row, parseUnlessRepeated);
 }

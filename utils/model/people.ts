@@ -74,6 +74,8 @@ export interface MemberDetails extends Permissions {
   /** The secret of the invitation link. */
   invitation: string | null;
   joinedByCode: boolean;
+  /** They have seen the links of invitations. */
+  wasOwner: boolean;
 }
 
 export type Membership = MemberFace & MemberDetails;

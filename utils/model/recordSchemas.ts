@@ -65,15 +65,18 @@ export const momentSchema = object({
   ...audience(),
 });
 
+const status = () => choice('Status', ['open', 'done'] as const);
+
 export const taskSchema = object({
   title: text('Title', LIMITS.titleLength),
   note: note(),
   dueAt: instant('Due date').nullable(),
   assigneeIds: idList('Assignees'),
+  status: status(),
 });
 
 export const taskStatusSchema = object({
-  status: choice('Status', ['open', 'done'] as const).required('Status is required'),
+  status: status().required('Status is required'),
   /** The task's `statusAt` when the person ticked. With it, a tick that was overtaken is refused. */
   statusAt: instant('statusAt').nullable(),
 });

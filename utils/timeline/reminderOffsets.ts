@@ -3,7 +3,7 @@ import { formatDuration } from '../time/format';
 
 const USUAL_MINUTES = [0, 5, 10, 15, 30, 60, 120, 1440];
 
-export const describeOffset = (minutes: number): string =>
+const describeOffset = (minutes: number): string =>
   minutes === 0 ? 'At the start' : `${formatDuration(minutes * MINUTE)} before`;
 
 /** The usual offsets, and the current one if it came from an import or a script. */

@@ -43,6 +43,15 @@ export interface SheetReading extends Reading {
   firstDay: string | null;
 }
 
+export const emptyReading = (): SheetReading => ({
+  rows: [],
+  errors: [],
+  skipped: [],
+  ambiguous: null,
+  dateOrder: null,
+  firstDay: null,
+});
+
 const YES = /^(y|yes|true|1|x|key|oui|o|vrai|ja|j|wahr|si|s|verdadero|[*!✓✔✅☑★⭐]+\ufe0f?)$/;
 const NO = /^(|n|no|false|0|non|faux|nein|falsch|falso|none|off|[☐✗✘❌])$/;
 
@@ -98,14 +107,7 @@ export async function readSheet(
     if (lines.push(parseLine(row)) % ROWS_PER_SLICE === 0) await pace(lines.length / rows.length / 2);
   }
 
-  const reading: SheetReading = {
-    rows: [],
-    errors: [],
-    skipped: [],
-    ambiguous: null,
-    dateOrder: null,
-    firstDay: null,
-  };
+  const reading = emptyReading();
   const dates = datesOf(lines);
   const proven = findDateOrder(
     dates.map((date) => date.days),
