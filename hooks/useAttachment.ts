@@ -4,6 +4,7 @@ import { attachedFile, type Attached } from '../utils/chat/attachedFile';
 import type { FileRef } from '../utils/files/FileRef';
 import { useBook, useEventId } from './useBook';
 import { useChat } from './useChat';
+import { useIsInFront } from './useIsInFront';
 import { useOutbox } from './useOutbox';
 import { useOnline } from './useSession';
 
@@ -30,7 +31,7 @@ export function usePreview(file: FileRef): { uri: string | undefined; onError():
   const eventId = useEventId();
   const online = useOnline();
   const [link, setLink] = useState({ uri: knownPreview(file), isFresh: false });
-  const isMissing = link.uri === undefined && !link.isFresh;
+  const isMissing = useIsInFront() && link.uri === undefined && !link.isFresh;
   const renew = useEffectEvent(() => renewPreview(eventId, file));
   useEffect(() => {
     if (!isMissing || !online) return;

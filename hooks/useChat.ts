@@ -11,6 +11,7 @@ import { completeUpTo, hasOlder, unreadIn } from '../utils/chat/history';
 import { messageKey, type Message } from '../utils/chat/Message';
 import { useAction } from './useAction';
 import { useEventId, useIsViewingAs, useMe, useZone } from './useBook';
+import { useIsInFront } from './useIsInFront';
 import { useOutbox, type OutboxItem } from './useOutbox';
 import { useOnline } from './useSession';
 
@@ -33,11 +34,15 @@ function useUnread(): Message[] {
 
 export const useUnreadCount = (): number => useUnread().length;
 
-/** The key of the first message that was unread when the list appeared, if the device has that far back. */
+/** The key of the first message that was unread when the chat came to the front, if the device has that far back. */
 export function useFirstUnread(): string | undefined {
   const [first] = useUnread();
   const beginsEarlier = useChat((chat) => hasOlder(chat) && first === chat.messages[0]);
-  return useState(first && !beginsEarlier ? messageKey(first) : undefined)[0];
+  const key = first && !beginsEarlier ? messageKey(first) : undefined;
+  const isInFront = useIsInFront();
+  const [held, setHeld] = useState(key);
+  if (!isInFront && held !== key) setHeld(key);
+  return held;
 }
 
 export interface MessageRow extends ChatRow {
@@ -78,9 +83,9 @@ function watchAppState(changed: () => void): () => void {
 export function useMarkRead(isInView: boolean): void {
   const eventId = useEventId();
   const last = useChat((chat) => (chat.isFetched ? completeUpTo(chat) : 0));
-  const isInFront = useSyncExternalStore(watchAppState, () => AppState.currentState === 'active');
+  const isAppActive = useSyncExternalStore(watchAppState, () => AppState.currentState === 'active');
   const isViewingAs = useIsViewingAs();
-  const isReading = isInView && isInFront && !isViewingAs;
+  const isReading = useIsInFront() && isInView && isAppActive && !isViewingAs;
   useEffect(() => {
     if (isReading && last > 0) markRead(eventId);
   }, [eventId, isReading, last]);
@@ -92,8 +97,9 @@ export function useIsServiceUnavailable(): boolean {
   const eventId = useEventId();
   const usesTencent = useChat((chat) => chat.usesTencent);
   const online = useOnline();
+  const isOpen = useIsInFront();
   useEffect(() => {
-    if (usesTencent && online) void followOnTencent(eventId);
-  }, [eventId, usesTencent, online]);
+    if (usesTencent && online && isOpen) void followOnTencent(eventId);
+  }, [eventId, usesTencent, online, isOpen]);
   return tencentStore((tencent) => tencent.isUnavailable) && usesTencent && online;
 }

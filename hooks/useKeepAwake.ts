@@ -1,10 +1,12 @@
 import { useEffect } from 'react';
 import { keepScreenOn } from '../lib/device/keepScreenOn';
+import { useIsInFront } from './useIsInFront';
 import { setPreferences, usePreference } from './usePreference';
 
 /** Keeps the screen on while the calling screen shows, if the person has asked for that. */
 export function useKeepAwake() {
   const isOn = usePreference('keepAwake');
-  useEffect(() => (isOn ? keepScreenOn() : undefined), [isOn]);
+  const isKept = useIsInFront() && isOn;
+  useEffect(() => (isKept ? keepScreenOn() : undefined), [isKept]);
   return { isOn, toggle: () => setPreferences({ keepAwake: !isOn }) };
 }

@@ -23,3 +23,47 @@ test('the sidebar keeps the focus, and no section is in the history twice', asyn
   await button(page, 'All events').click();
   await expect(heading(page, 'Events')).toBeVisible();
 });
+
+test('a section keeps its place and stays current behind another, out of reach', async ({
+  server,
+  device,
+}) => {
+  const { owner, event, path, addMember, setMember } = await newEvent(server.url);
+  const ben = await addMember('Ben');
+  const [florist] = await Promise.all(
+    ['Flora Florist', 'Flo Driver', 'Carl Caterer'].map((name) => owner.post(`${path}/contacts`, { name })),
+  );
+  const page = await device(ben, `/events/${event.id}/contacts`);
+  const search = page.getByLabel(/^Search/).first();
+  await search.fill('Flo');
+  await openSection(page, 'Tasks');
+  await expect(page.getByText('Flora Florist')).toBeHidden();
+  await search.evaluate((input) => input.focus());
+  await expect(search).not.toBeFocused();
+
+  await owner.patch(`${path}/contacts/${florist.id}`, { visibleRoles: [], updatedAt: florist.updatedAt });
+  await expect(page.getByText('Flora Florist')).toHaveCount(0);
+  await openSection(page, 'Contacts');
+  await expect(search).toHaveValue('Flo');
+  await expect(page.getByText('Flo Driver')).toBeVisible();
+
+  await openSection(page, 'Tasks');
+  await setMember(ben, { perms: { contacts: 'none' } });
+  await expect(page.getByText('Flo Driver')).toHaveCount(0);
+});
+
+test('the chat is not read while it is drawn behind another section', async ({ server, device }) => {
+  const { owner, event, path, addMember } = await newEvent(server.url);
+  const page = await device(await addMember('Ben'), `/events/${event.id}/chat`);
+  await expect(page.getByText('No messages yet')).toBeVisible();
+  await openSection(page, 'Tasks');
+  const chat = button(await sections(page), /^Chat/);
+  for (const count of [1, 2]) {
+    await owner.post(`${path}/messages`, { clientMsgId: `m${count}`, text: `Truck ${count} is here` });
+    await expect(page.getByText(`Truck ${count} is here`)).toBeAttached();
+    await expect(chat).toHaveText(`Chat${count}`);
+  }
+  await chat.click();
+  await expect(page.getByText('New', { exact: true })).toBeVisible();
+  await expect(chat).toHaveText('Chat');
+});

@@ -5,7 +5,7 @@ import { ChatScreen } from './ChatScreen';
 import { DocumentChoiceSheet } from './DocumentChoiceSheet';
 
 export const chatSection: SectionModule = {
-  Screen: ChatScreen,
-  sheets: { attachment: AttachmentSheet, document: DocumentChoiceSheet },
+  screen: () => ChatScreen,
+  sheets: () => ({ attachment: AttachmentSheet, document: DocumentChoiceSheet }),
   useBadge: useUnreadCount,
 };

@@ -1,6 +1,7 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { useRef, useState, type RefObject } from 'react';
+import { useEffect, useEffectEvent, useRef, useState, type RefObject } from 'react';
 import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
+import { useIsInFront } from '../../hooks/useIsInFront';
 
 /** Within this distance of the newest message, the list counts as being at it. */
 const NEAR = 40;
@@ -22,14 +23,21 @@ export function useFoot<Row>(list: RefObject<FlashListRef<Row> | null>) {
     if (position.current.isAtFoot) list.current?.getNativeScrollRef()?.scrollToEnd({ animated: false });
   }
 
+  function goToFoot(): void {
+    settle(true);
+    hold();
+  }
+
+  // The chat always opens at its newest message.
+  const isInFront = useIsInFront();
+  const leave = useEffectEvent(goToFoot);
+  useEffect(() => (isInFront ? () => leave() : undefined), [isInFront]);
+
   return {
     isAtFoot,
     /** Call it when the content or the frame changes size. */
     hold,
-    goToFoot() {
-      settle(true);
-      hold();
-    },
+    goToFoot,
     onScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) {
       const { contentOffset, contentSize, layoutMeasurement } = nativeEvent;
       if (contentSize.height - layoutMeasurement.height - contentOffset.y <= NEAR) settle(true);

@@ -4,7 +4,7 @@ import { ContactSheet } from './ContactSheet';
 import { ContactsScreen } from './ContactsScreen';
 
 export const contactsSection: SectionModule = {
-  Screen: ContactsScreen,
-  sheets: { contact: ContactSheet },
-  editorSheets: { edit: ContactEditor },
+  screen: () => ContactsScreen,
+  sheets: () => ({ contact: ContactSheet }),
+  editorSheets: () => ({ edit: ContactEditor }),
 };

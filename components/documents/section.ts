@@ -5,13 +5,13 @@ import { DocumentEditor, FolderEditor, NewFolderSheet } from './editors';
 import { UploadSheet } from './UploadSheet';
 
 export const documentsSection: SectionModule = {
-  Screen: DocumentsScreen,
-  sheets: { view: DocumentSheet },
+  screen: () => DocumentsScreen,
+  sheets: () => ({ view: DocumentSheet }),
   // The id of `upload` and of `new-folder` is the folder to put it in.
-  editorSheets: {
+  editorSheets: () => ({
     upload: UploadSheet,
     edit: DocumentEditor,
     folder: FolderEditor,
     'new-folder': NewFolderSheet,
-  },
+  }),
 };

@@ -10,6 +10,7 @@ import { useFocusEffect, useIsFocused } from '@react-navigation/native';
 import { RefreshControl, ScrollView, StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { useAction } from '../../hooks/useAction';
+import { useDelay } from '../../hooks/useDelay';
 import { syncNow, syncQuietly, useEvents } from '../../hooks/useEvents';
 import { useOnline, useUser } from '../../hooks/useSession';
 import type { EventSummary } from '../../utils/model/records';
@@ -21,7 +22,9 @@ import { Column, Group, Line } from '../ui/layout';
 import { Page } from '../ui/Page';
 import { EventCard } from './EventCard';
 
-export function EventsScreen({ navigation }: ScreenProps<'Events'>) {
+const DRAWN_BELOW_AFTER = 1500;
+
+function EventList({ navigation }: ScreenProps<'Events'>) {
   const events = useEvents();
   const online = useOnline();
   const user = useUser();
@@ -90,6 +93,12 @@ export function EventsScreen({ navigation }: ScreenProps<'Events'>) {
       </Page>
     </SafeAreaView>
   );
+}
+
+export function EventsScreen(props: ScreenProps<'Events'>) {
+  // When the app opens at an event, that is drawn first.
+  const isDue = useDelay(DRAWN_BELOW_AFTER);
+  return useIsFocused() || isDue ? <EventList {...props} /> : null;
 }
 
 const styles = StyleSheet.create({

@@ -4,6 +4,6 @@ import { MemberSheet } from './MemberSheet';
 import { PeopleScreen } from './PeopleScreen';
 
 export const peopleSection: SectionModule = {
-  Screen: PeopleScreen,
-  editorSheets: { invite: InviteSheet, member: MemberSheet },
+  screen: () => PeopleScreen,
+  editorSheets: () => ({ invite: InviteSheet, member: MemberSheet }),
 };

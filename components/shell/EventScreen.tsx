@@ -1,6 +1,6 @@
 import { mdiLockOutline } from '@mdi/js';
 import { useIsFocused, useNavigation, useNavigationState } from '@react-navigation/native';
-import { useEffect, useMemo } from 'react';
+import { useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { useBook, useMe } from '../../hooks/useBook';
@@ -8,15 +8,13 @@ import { useLayout } from '../../hooks/useLayout';
 import { panesOf } from '../../utils/access/panes';
 import { EmptyState } from '../ui/EmptyState';
 import { Column } from '../ui/layout';
-import { Page, PageChrome } from '../ui/Page';
+import { Page } from '../ui/Page';
 import { EventHome } from './EventHome';
 import { InEvent } from './InEvent';
-import { Recoverable } from './Recoverable';
 import type { Routes, ScreenProps } from './routes';
+import { Leaf, SectionDeck } from './SectionDeck';
 import { PANES } from './sections';
 import { Sidebar } from './Sidebar';
-import { Strips } from './Strips';
-import { useGo } from './useGo';
 
 function NotShared() {
   return (
@@ -32,24 +30,17 @@ function NotShared() {
 
 function EventPanes({ section, view }: Omit<Routes['Event'], 'eventId'>) {
   const layout = useLayout();
-  const go = useGo();
   const navigation = useNavigation();
   const isOnTop = useIsFocused();
   const name = useBook((book) => book.event.name);
-  const panes = panesOf(useMe());
+  const me = useMe();
+  const panes = panesOf(me);
   const isStacked = layout === 'stack';
 
   const shown = section ?? (isStacked ? undefined : panes.includes('timeline') ? 'timeline' : panes[0]);
   const pane = shown && panes.includes(shown) ? PANES[shown] : undefined;
   const title = pane ? `${pane.label} · ${name}` : name;
   useEffect(() => navigation.setOptions({ title }), [navigation, title]);
-  const chrome = useMemo(
-    () => ({
-      onBack: isStacked ? (shown ? go.home : go.allEvents) : undefined,
-      strips: <Strips section={shown} />,
-    }),
-    [isStacked, shown, go],
-  );
 
   return (
     <SafeAreaView
@@ -58,13 +49,13 @@ function EventPanes({ section, view }: Omit<Routes['Event'], 'eventId'>) {
       style={styles.panes}
     >
       {!isStacked && <Sidebar current={shown} isRail={layout === 'rail'} />}
-      <Column fill>
-        <PageChrome value={chrome}>
-          <Recoverable key={`${shown}/${view}`}>
-            {pane ? <pane.Screen view={view} /> : isStacked && !shown ? <EventHome /> : <NotShared />}
-          </Recoverable>
-        </PageChrome>
-      </Column>
+      {pane && shown ? (
+        <SectionDeck key={me.id} current={shown} view={view} />
+      ) : (
+        <Column fill>
+          <Leaf pane={shown}>{isStacked && !shown ? <EventHome /> : <NotShared />}</Leaf>
+        </Column>
+      )}
     </SafeAreaView>
   );
 }

@@ -14,13 +14,13 @@ import type { SectionModule, Sheets } from './SectionModule';
 import { PANES } from './sections';
 import { UnsentSheet } from './UnsentSheet';
 
-const BOOK: Omit<SectionModule, 'Screen'> = {
-  sheets: { print: PrintSheet, unsent: UnsentSheet },
-  editorSheets: { edit: EditEventSheet },
+const BOOK: Omit<SectionModule, 'screen'> = {
+  sheets: () => ({ print: PrintSheet, unsent: UnsentSheet }),
+  editorSheets: () => ({ edit: EditEventSheet }),
 };
 
 const named = (sheets: Sheets | undefined, name: string) =>
-  sheets && Object.hasOwn(sheets, name) ? sheets[name] : undefined;
+  sheets && Object.hasOwn(sheets(), name) ? sheets()[name] : undefined;
 
 const mayEdit = (me: Membership, section: string) =>
   me.role === 'owner' || me.perms[section as Section] === 'edit';

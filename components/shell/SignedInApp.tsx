@@ -73,14 +73,18 @@ export default function SignedInApp() {
             getId={({ params }) => placeOf(params)}
             options={{ animation: isStacked ? 'default' : 'none' }}
           />
-          <Screen name="Settings" component={SettingsScreen} options={{ title: 'Settings' }} />
-          <Screen name="MagicLink" component={MagicLinkScreen} />
+          <Screen name="Settings" getComponent={() => SettingsScreen} options={{ title: 'Settings' }} />
+          <Screen name="MagicLink" getComponent={() => MagicLinkScreen} />
           <Group screenOptions={SHEET}>
-            <Screen name="Sheet" component={SheetScreen} />
-            <Screen name="NewEvent" component={NewEventSheet} options={{ title: 'Create event' }} />
-            <Screen name="Join" component={JoinSheet} options={{ title: 'Join event' }} />
-            <Screen name="Invitation" component={InvitationSheet} options={{ title: 'Invitation' }} />
-            <Screen name="SettingsSheet" component={SettingsSheet} options={{ title: 'Settings' }} />
+            <Screen name="Sheet" getComponent={() => SheetScreen} />
+            <Screen name="NewEvent" getComponent={() => NewEventSheet} options={{ title: 'Create event' }} />
+            <Screen name="Join" getComponent={() => JoinSheet} options={{ title: 'Join event' }} />
+            <Screen
+              name="Invitation"
+              getComponent={() => InvitationSheet}
+              options={{ title: 'Invitation' }}
+            />
+            <Screen name="SettingsSheet" getComponent={() => SettingsSheet} options={{ title: 'Settings' }} />
           </Group>
         </Navigator>
       </PageChrome>

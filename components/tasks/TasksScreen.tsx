@@ -3,6 +3,7 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useCanEdit } from '../../hooks/useBook';
+import { useIsInFront } from '../../hooks/useIsInFront';
 import { useTaskList } from '../../hooks/useTaskList';
 import { TASK_FILTERS, type TaskFilter } from '../../utils/tasks/arrange';
 import type { ShownTask } from '../../utils/tasks/ticks';
@@ -27,7 +28,8 @@ export function TasksScreen() {
   const { isEmpty, groups, filter, chooseFilter, settle, toggle } = useTaskList();
   const canEdit = useCanEdit('tasks');
   const go = useGo();
-  useFocusEffect(useCallback(() => settle, [settle]));
+  const isInFront = useIsInFront();
+  useFocusEffect(useCallback(() => (isInFront ? settle : undefined), [isInFront, settle]));
   const entries = useMemo(
     () =>
       withHeadings([

@@ -5,8 +5,8 @@ import { TaskSheet } from './TaskSheet';
 import { TasksScreen } from './TasksScreen';
 
 export const tasksSection: SectionModule = {
-  Screen: TasksScreen,
-  sheets: { task: TaskSheet },
-  editorSheets: { edit: TaskEditor },
+  screen: () => TasksScreen,
+  sheets: () => ({ task: TaskSheet }),
+  editorSheets: () => ({ edit: TaskEditor }),
   useBadge: useOwnOpenCount,
 };

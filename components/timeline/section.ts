@@ -8,9 +8,14 @@ import { ScheduleScreen } from './ScheduleScreen';
 import { TimelineScreen } from './TimelineScreen';
 
 export const timelineSection: SectionModule = {
-  Screen: TimelineScreen,
-  sheets: { moment: MomentSheet },
-  editorSheets: { edit: MomentEditor, import: ImportSheet, late: RunningLateSheet, receipts: ReceiptsSheet },
+  screen: () => TimelineScreen,
+  sheets: () => ({ moment: MomentSheet }),
+  editorSheets: () => ({
+    edit: MomentEditor,
+    import: ImportSheet,
+    late: RunningLateSheet,
+    receipts: ReceiptsSheet,
+  }),
 };
 
-export const scheduleSection: SectionModule = { Screen: ScheduleScreen };
+export const scheduleSection: SectionModule = { screen: () => ScheduleScreen };

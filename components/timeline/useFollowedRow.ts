@@ -1,6 +1,7 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, useState } from 'react';
 import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
+import { useIsInFront } from '../../hooks/useIsInFront';
 import { HEADING_HEIGHT, type Listed } from '../ui/GroupedList';
 
 /** Less than this is a tremor, not someone looking elsewhere. */
@@ -15,6 +16,8 @@ export function useFollowedRow<Item>(rowIndex: number) {
   const [initialScrollIndex] = useState(index > 1 ? index : undefined);
   const [isLoaded, setLoaded] = useState(false);
   const [isAway, setAway] = useState(false);
+  // Someone who comes back to the section finds it at the row again.
+  if (!useIsInFront() && isAway) setAway(false);
   /** Where following left the list; null while it is moving there. */
   const restingAt = useRef<number | null>(0);
 
@@ -22,12 +25,11 @@ export function useFollowedRow<Item>(rowIndex: number) {
     const list = listRef.current;
     if (!list || !isLoaded || isAway || !hasRow) return;
     restingAt.current = null;
-    let timer: ReturnType<typeof setTimeout>;
-    void list.scrollToIndex({ index, viewOffset: -HEADING_HEIGHT }).then(() => {
-      timer = setTimeout(
-        () => (restingAt.current = listRef.current?.getAbsoluteLastScrollOffset() ?? 0),
-        200,
-      );
+    const rest = () => (restingAt.current = listRef.current?.getAbsoluteLastScrollOffset() ?? 0);
+    // After FlashList's own timer, which puts its first row at the very top, under the heading.
+    let timer = setTimeout(async () => {
+      await list.scrollToIndex({ index, viewOffset: -HEADING_HEIGHT });
+      timer = setTimeout(rest, 200);
     });
     return () => clearTimeout(timer);
   }, [index, hasRow, isAway, isLoaded]);
@@ -44,7 +46,7 @@ export function useFollowedRow<Item>(rowIndex: number) {
   return {
     listProps: {
       listRef,
-      initialScrollIndex,
+      initialScrollIndex: isLoaded ? undefined : initialScrollIndex,
       onScroll,
       onLoad: () => setLoaded(true),
       onScrollBeginDrag: () => setAway(true),

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { useIsInFront } from '../../hooks/useIsInFront';
 import { Backdrop } from './Backdrop';
 import { Button } from './Button';
 import { Icon } from './Icon';
@@ -23,6 +24,7 @@ interface Props {
 /** Open for as long as it is rendered. Escape, Back and a press outside close it. */
 export function Dialog({ title, onClose, onGone, buttons, bare, children }: Props) {
   const { scrim } = usePalette();
+  if (!useIsInFront()) return null;
   return (
     <Modal
       visible={!onGone}

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useDelay } from '../../hooks/useDelay';
 
 /** FlashList would draw two rows at a time, and lay out the whole page after each pair. */
 const WHOLE_SCREEN_AT_ONCE = { initialDrawBatchSize: 20 };
@@ -7,10 +7,6 @@ const SPARE_ROWS_AFTER = 120;
 
 /** Props for a FlashList that shows what is in sight first, and prepares the rows around it afterwards. */
 export function useQuickStart() {
-  const [hasSpareRows, setSpareRows] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(() => setSpareRows(true), SPARE_ROWS_AFTER);
-    return () => clearTimeout(timer);
-  }, []);
+  const hasSpareRows = useDelay(SPARE_ROWS_AFTER);
   return { overrideProps: WHOLE_SCREEN_AT_ONCE, drawDistance: hasSpareRows ? 500 : 0 };
 }

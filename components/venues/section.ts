@@ -5,7 +5,7 @@ import { VenueSheet } from './VenueSheet';
 import { VenuesScreen } from './VenuesScreen';
 
 export const venuesSection: SectionModule = {
-  Screen: VenuesScreen,
-  sheets: { venue: VenueSheet },
-  editorSheets: { edit: VenueEditor, reorder: ReorderSheet },
+  screen: () => VenuesScreen,
+  sheets: () => ({ venue: VenueSheet }),
+  editorSheets: () => ({ edit: VenueEditor, reorder: ReorderSheet }),
 };

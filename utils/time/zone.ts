@@ -21,11 +21,17 @@ function offsetAtUtcMidnight(dayNumber: number, zone: string): number {
   return offset;
 }
 
+/** The last day asked about on which the clocks do not change. A timeline asks for it many times in a row. */
+let steady = { dayNumber: NaN, zone: '', offset: 0 };
+
 /** How far the zone's clocks are ahead of UTC, in milliseconds. Only days with a clock change cost a look-up. */
 export function offsetAt(ms: number, zone: string): number {
   const dayNumber = Math.floor(ms / DAY);
+  if (dayNumber === steady.dayNumber && zone === steady.zone) return steady.offset;
   const offset = offsetAtUtcMidnight(dayNumber, zone);
-  return offset === offsetAtUtcMidnight(dayNumber + 1, zone) ? offset : lookUpOffset(ms, zone);
+  if (offset !== offsetAtUtcMidnight(dayNumber + 1, zone)) return lookUpOffset(ms, zone);
+  steady = { dayNumber, zone, offset };
+  return offset;
 }
 
 /** What the zone's clocks read, as the milliseconds at which UTC reads the same. */
