@@ -48,7 +48,7 @@ test('a link to a record that is newer than the stored book opens its form', asy
   const { owner, event, path } = await newEvent(server.url);
   const page = await device(owner, `/events/${event.id}/tasks`);
   await expect.poll(async () => (await storedKeys(page)).join()).toContain('/syncedAt');
-  await page.goto('about:blank');
+  await page.goto('/api/health');
   const task = await owner.post(`${path}/tasks`, { title: 'Return the keys' });
   await page.goto(`/events/${event.id}/tasks/edit/${task.id}`);
   await expect(field(page, 'Title')).toHaveValue('Return the keys');

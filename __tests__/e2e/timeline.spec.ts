@@ -117,6 +117,11 @@ test('Now and Next are right offline, and the list follows the show until someon
   await expect(text(page, /Offline · Last synced/)).toBeVisible();
   const liveRow = button(page, /^17:45 19:15 Cocktails/);
   await expect(liveRow).toBeInViewport();
+  // The row before is whole, under the heading that sticks.
+  const [sticky, before] = [page.getByText('Thursday 12 June').last(), button(page, /Welcome address/)];
+  await expect
+    .poll(async () => (await before.boundingBox()).y - (await sticky.boundingBox()).y)
+    .toBeGreaterThan(40);
   await inspect(page, 'timeline-live');
 
   await liveRow.hover();

@@ -9,7 +9,7 @@ import { notify } from '../../hooks/useNotices';
 import { useOnline } from '../../hooks/useSession';
 import { viewAs } from '../../hooks/useViewAs';
 import type { Membership } from '../../utils/model/people';
-import { dotted } from '../../utils/words';
+import { formatPhone } from '../../utils/phone/typedPhone';
 import { ReachButtons } from '../contacts/ReachButtons';
 import { useGo } from '../shell/useGo';
 import { Avatar } from '../ui/Avatar';
@@ -75,7 +75,9 @@ function MemberForm({ member }: { member: Membership }) {
       <Line gap={14} wrap>
         <Avatar person={member} size={48} />
         <Text tone="muted" selectable style={{ flex: 1, minWidth: 220 }}>
-          {hasJoined ? dotted(member.email, member.phone) : 'Invited, has not joined yet'}
+          {hasJoined
+            ? [member.email, member.phone && formatPhone(member.phone)].filter(Boolean).join('\n')
+            : 'Invited, has not joined yet'}
         </Text>
         <ReachButtons name={name} phone={member.phone} whatsapp={member.phone} only={['call', 'whatsapp']} />
       </Line>

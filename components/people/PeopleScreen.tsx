@@ -5,6 +5,7 @@ import { useMembers } from '../../hooks/useMembers';
 import { newcomerTo, viewAs } from '../../hooks/useViewAs';
 import { describePermissions } from '../../utils/access/describePermissions';
 import { GUEST_ROLES, ROLE_LABELS, type Member } from '../../utils/model/people';
+import { formatPhone } from '../../utils/phone/typedPhone';
 import { count, dotted, matcher } from '../../utils/words';
 import { useGo } from '../shell/useGo';
 import { Avatar } from '../ui/Avatar';
@@ -20,7 +21,7 @@ function MemberRow({ member, onPress }: { member: Member; onPress?(): void }) {
   return (
     <Row
       title={member.displayName}
-      detail={dotted(member.email, member.phone)}
+      detail={dotted(member.email, member.phone && formatPhone(member.phone))}
       leading={<Avatar person={member} />}
       onPress={onPress}
       tags={

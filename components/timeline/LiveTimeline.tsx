@@ -1,6 +1,6 @@
 import { mdiCrosshairsGps } from '@mdi/js';
 import { useCallback, useMemo, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { useZone } from '../../hooks/useBook';
 import { useNow } from '../../hooks/useNow';
 import { useTimeline } from '../../hooks/useTimeline';
@@ -49,9 +49,7 @@ export function LiveTimeline({ moments, tasks, filter }: Props) {
   const liveId = (live.running[0] ?? live.next[0])?.id;
   const first = moments.find((moment) => !moment.allDay);
   const hasBegun = first !== undefined && phaseOf(spans.get(first.id) as Span, now) !== 'later';
-  const { listProps, isAway, returnToRow } = useFollowedRow<Entry>(
-    hasBegun ? entries.findIndex(({ id }) => id === liveId) : -1,
-  );
+  const { listProps, isAway, returnToRow } = useFollowedRow<Entry>(entries, hasBegun ? liveId : undefined);
   const renderRow = useCallback(
     (entry: Entry) =>
       'task' in entry ? (
@@ -63,13 +61,14 @@ export function LiveTimeline({ moments, tasks, filter }: Props) {
   );
 
   return (
-    <>
+    <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
       <NowAndNextCards {...live} spans={spans} now={now} />
       <ReceiptsBanner />
       <NotificationsHint />
       {filter}
-      <Column fill>
+      <Column style={styles.list}>
         <GroupedList
+          nestedScrollEnabled
           {...listProps}
           entries={entries}
           contentContainerStyle={styles.clearOfButton}
@@ -85,11 +84,14 @@ export function LiveTimeline({ moments, tasks, filter }: Props) {
           />
         )}
       </Column>
-    </>
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
+  content: { flexGrow: 1, gap: 12 },
+  // With less room than this, as on a phone on its side, the cards above scroll away.
+  list: { flexGrow: 1, flexBasis: 220, minHeight: 0 },
   clearOfButton: { paddingBottom: 72 },
   back: { position: 'absolute', bottom: 12, alignSelf: 'center' },
 });

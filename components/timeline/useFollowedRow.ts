@@ -2,15 +2,21 @@ import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, useState } from 'react';
 import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
 import { useIsInFront } from '../../hooks/useIsInFront';
-import { HEADING_HEIGHT, type Listed } from '../ui/GroupedList';
+import { HEADING_HEIGHT, isHeading, type Listed } from '../ui/GroupedList';
 
 /** Less than this is a tremor, not someone looking elsewhere. */
 const SCROLLED_AWAY = 40;
 
-/** Keeps a row near the top of a list until the person scrolls away. An index of -1 follows nothing. */
-export function useFollowedRow<Item>(rowIndex: number) {
+/** Keeps a row near the top of a list until the person scrolls away. */
+export function useFollowedRow<Item extends { id: string }>(
+  entries: Listed<Item>[],
+  rowId: string | undefined,
+) {
+  const rowIndex = rowId === undefined ? -1 : entries.findIndex(({ id }) => id === rowId);
   // The row before stays in sight, for context.
   const index = Math.max(rowIndex - 1, 0);
+  // A heading goes to the very top, where it takes the place of the one before.
+  const viewOffset = isHeading(entries[index] ?? {}) ? 1 : -HEADING_HEIGHT;
   const hasRow = rowIndex >= 0;
   const listRef = useRef<FlashListRef<Listed<Item>>>(null);
   const [initialScrollIndex] = useState(index > 1 ? index : undefined);
@@ -28,11 +34,11 @@ export function useFollowedRow<Item>(rowIndex: number) {
     const rest = () => (restingAt.current = listRef.current?.getAbsoluteLastScrollOffset() ?? 0);
     // After FlashList's own timer, which puts its first row at the very top, under the heading.
     let timer = setTimeout(async () => {
-      await list.scrollToIndex({ index, viewOffset: -HEADING_HEIGHT });
+      await list.scrollToIndex({ index, viewOffset });
       timer = setTimeout(rest, 200);
     });
     return () => clearTimeout(timer);
-  }, [index, hasRow, isAway, isLoaded]);
+  }, [index, viewOffset, hasRow, isAway, isLoaded]);
 
   function onScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
     if (

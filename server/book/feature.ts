@@ -1,3 +1,4 @@
+import { parseCursor } from '../../utils/book/cursor';
 import type { Feature } from '../context';
 import { RawJson } from '../http/Api';
 import { serialiseUpdate } from './serialise';
@@ -15,6 +16,7 @@ export const bookFeature: Feature = (api, { books, jobs }) => {
       needs: 'member',
       query: ['since'],
     },
-    ({ book, me, query }) => new RawJson('{', ...serialiseUpdate(book, me, query('since')).fields, '}'),
+    ({ book, me, query }) =>
+      new RawJson('{', ...serialiseUpdate(book, me, parseCursor(query('since'))).fields, '}'),
   );
 };

@@ -7,7 +7,7 @@ import {
   type Access,
   type FullRecords,
 } from '../../utils/access/access';
-import { formatCursor, parseCursor, viewOf } from '../../utils/book/cursor';
+import { formatCursor, viewOf, type Position } from '../../utils/book/cursor';
 import { KINDS, type Kind } from '../../utils/model/book';
 import type { Membership } from '../../utils/model/people';
 import type { ReminderChoice } from '../../utils/model/records';
@@ -36,8 +36,13 @@ function sharedJsonFor(me: Membership, entry: Entry): string {
   return (views[view] ??= jsonFor(me, entry));
 }
 
-export const cursorFor = (book: EventBook, me: Membership): string =>
-  formatCursor({ epoch: book.epoch, revision: book.revision, view: viewOf(me) });
+const positionOf = ({ epoch, revision }: EventBook, me: Membership): Position => ({
+  epoch,
+  revision,
+  view: viewOf(me),
+});
+
+export const cursorFor = (book: EventBook, me: Membership): string => formatCursor(positionOf(book, me));
 
 /** The JSON array of the records of one kind that this member may see. Access is judged anew on every record. */
 export function serialiseList(
@@ -103,20 +108,22 @@ function changes(book: EventBook, me: Membership, revision: number): Part[] {
 }
 
 export interface SerialisedUpdate {
+  position: Position;
   cursor: string;
   isEmpty: boolean;
   /** The members of a `BookUpdate` in JSON, without the braces, so that a socket frame can add its own. */
   fields: Part[];
 }
 
-/** What this member needs to get from `since` to now: the changes or, when in doubt, everything. */
-export function serialiseUpdate(book: EventBook, me: Membership, since: string | null): SerialisedUpdate {
-  const from = parseCursor(since);
-  const follows = from?.epoch === book.epoch && from.view === viewOf(me) && from.revision <= book.revision;
+/** What this member needs to get from there to now: the changes or, when in doubt, everything. */
+export function serialiseUpdate(book: EventBook, me: Membership, from: Position | null): SerialisedUpdate {
+  const position = positionOf(book, me);
+  const follows = from?.epoch === book.epoch && from.view === position.view && from.revision <= book.revision;
   const content = follows ? changes(book, me, from.revision) : wholeBook(book, me);
-  const cursor = cursorFor(book, me);
+  const cursor = formatCursor(position);
   const isEmpty = content.length === 0;
   return {
+    position,
     cursor,
     isEmpty,
     fields: [`"cursor":"${cursor}","reset":${!follows}`, ...(isEmpty ? [',"removed":{}'] : content)],

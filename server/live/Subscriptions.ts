@@ -1,4 +1,5 @@
 import type { WebSocket } from 'ws';
+import { parseCursor, type Position } from '../../utils/book/cursor';
 import { keyedQueue } from '../../utils/keyedQueue';
 import type { Frame } from '../../utils/model/live';
 import type { Membership } from '../../utils/model/people';
@@ -18,6 +19,8 @@ export interface Subscription {
   eventId: string;
   /** The last one that this socket was sent. */
   cursor: string | null;
+  /** The same, kept parsed. */
+  position?: Position;
 }
 
 function sendText(socket: WebSocket, text: string | Buffer): void {
@@ -110,9 +113,14 @@ export class Subscriptions {
       sendFrame(socket, { type: 'gone', eventId });
       return;
     }
-    const { cursor, fields, isEmpty } = serialiseUpdate(book, me, from);
+    const { position, cursor, fields, isEmpty } = serialiseUpdate(
+      book,
+      me,
+      subscription.position ?? parseCursor(from),
+    );
     if (isEmpty && !evenIfEmpty) return;
     subscription.cursor = cursor;
+    subscription.position = position;
     const head = `{"type":"book","eventId":"${eventId}","from":${JSON.stringify(from)},`;
     sendText(socket, new RawJson(head, ...fields, '}').join());
   }
