@@ -201,3 +201,19 @@ test('a status sent with a new or changed task counts as a tick', async () => {
   const reopened = await owner.patch(`${path}/tasks/${task.id}`, { ...renamed, status: 'open' });
   expect(reopened).toMatchObject({ status: 'open', doneBy: null, doneAt: null });
 });
+
+test('a tick that waited keeps its time, unless that time cannot be right', async () => {
+  const { owner, path } = await newEvent(server.url);
+  const { id, createdAt } = await owner.post(`${path}/tasks`, { title: 'Book the band' });
+  const hoursLater = (hours) => new Date(Date.parse(createdAt) + hours * 3_600_000).toISOString();
+  async function tick(tickedAt) {
+    await owner.put(`${path}/tasks/${id}/status`, { status: 'open' });
+    return owner.put(`${path}/tasks/${id}/status`, { status: 'done', tickedAt });
+  }
+  server.clock.ahead = 2 * 3_600_000;
+  expect((await tick(hoursLater(1))).doneAt).toBe(hoursLater(1));
+  for (const impossible of [hoursLater(-1), hoursLater(3)]) {
+    const { doneAt, statusAt } = await tick(impossible);
+    expect(doneAt).toBe(statusAt);
+  }
+});

@@ -11,8 +11,9 @@ import { Column } from '../ui/layout';
 import { Page } from '../ui/Page';
 import { EventHome } from './EventHome';
 import { InEvent } from './InEvent';
+import { Leaf } from './Leaf';
 import type { Routes, ScreenProps } from './routes';
-import { Leaf, SectionDeck } from './SectionDeck';
+import { SectionDeck } from './SectionDeck';
 import { PANES } from './sections';
 import { Sidebar } from './Sidebar';
 

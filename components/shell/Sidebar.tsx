@@ -34,7 +34,7 @@ const PaneLink = memo(function PaneLink({ pane, isCurrent, isRail }: LinkProps) 
   return (
     <Tap
       aria-current={isCurrent ? 'page' : undefined}
-      onPress={() => isCurrent || go.turnTo(pane)}
+      onPress={() => isCurrent || go.section(pane)}
       style={[isRail ? styles.railLink : styles.link, isCurrent && { backgroundColor: accentGround }]}
     >
       <Icon path={icon} tone={tone} />

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
 import { useMemo } from 'react';
 import { useEventId } from '../../hooks/useBook';
+import { layoutNow } from '../../hooks/useLayout';
 import type { PaneKey } from '../../utils/access/panes';
 import type { Routes } from './routes';
 import { turnTo } from './turnTo';
@@ -18,11 +19,12 @@ export function useGo() {
       ...(id && { id }),
     });
     return {
-      /** Returns to it if it is already below, so the stack stays short. */
-      section: (section: PaneKey, view?: string) =>
-        navigation.navigate('Event', { eventId, section, ...(view && { view }) }, { pop: true }),
-      /** `section`, for the sidebar, which stays as it is. */
-      turnTo: (section: PaneKey) => navigation.dispatch(turnTo({ eventId, section })),
+      /** Returns to it if it is already below, so the stack stays short. A sidebar stays as it is. */
+      section(section: PaneKey, view?: string) {
+        const params = { eventId, section, ...(view && { view }) };
+        if (layoutNow() === 'stack') navigation.navigate('Event', params, { pop: true });
+        else navigation.dispatch(turnTo(params));
+      },
       sheet: (...at: Parameters<typeof sheetAt>) => navigation.push('Sheet', sheetAt(...at)),
       /** Puts another sheet in this one's place. */
       swapSheet: (...at: Parameters<typeof sheetAt>) => navigation.replace('Sheet', sheetAt(...at)),

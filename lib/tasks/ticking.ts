@@ -32,7 +32,7 @@ export async function setTaskStatus(task: Task, status: Task['status']): Promise
       label: `${status === 'done' ? 'Tick' : 'Reopen'} “${task.title}”`,
       method: 'PUT',
       path: `/tasks/${task.id}/status`,
-      body: { status, statusAt: task.statusAt },
+      body: { status, statusAt: task.statusAt, tickedAt: tick.at },
     });
     await Promise.all(refused.map(discard));
   } finally {

@@ -24,7 +24,7 @@ export const tasksFeature: Feature = (api, { books }) => {
   api.change(
     'PUT /api/events/:eventId/tasks/:id/status',
     { summary: 'Tick or untick a task', needs: ['tasks', 'view'], body: taskStatusSchema },
-    ({ draft, me, userId, param, body: { status, statusAt } }) => {
+    ({ draft, me, userId, param, body: { status, statusAt, tickedAt } }) => {
       const task = findVisible(draft, me, 'tasks', param('id'));
       if (!canTick(me, task))
         throw new Refusal('not_allowed', 'You can only tick the tasks that are assigned to you');
@@ -36,7 +36,12 @@ export const tasksFeature: Feature = (api, { books }) => {
           `${name} ${task.status === 'done' ? 'ticked' : 'reopened'} it in the meantime`,
         );
       }
-      return draft.put('tasks', { ...task, ...statusSetBy(userId, status, draft.nowIso) });
+      // A device's clock can be far out.
+      const isPossible = tickedAt !== undefined && tickedAt >= task.createdAt && tickedAt <= draft.nowIso;
+      return draft.put('tasks', {
+        ...task,
+        ...statusSetBy(userId, status, draft.nowIso, isPossible ? tickedAt : undefined),
+      });
     },
   );
 };

@@ -3,9 +3,15 @@ import type { Task } from '../../utils/model/records';
 import type { SectionRules } from '../sections/SectionRules';
 
 /** The status, with who set it and when. */
-export function statusSetBy(userId: string | null, status: Task['status'], at: string) {
+export function statusSetBy(userId: string | null, status: Task['status'], at: string, tickedAt = at) {
   const done = status === 'done';
-  return { status, doneBy: done ? userId : null, doneAt: done ? at : null, statusBy: userId, statusAt: at };
+  return {
+    status,
+    doneBy: done ? userId : null,
+    doneAt: done ? tickedAt : null,
+    statusBy: userId,
+    statusAt: at,
+  };
 }
 
 export const taskRules: SectionRules<'tasks'> = {

@@ -79,6 +79,8 @@ export const taskStatusSchema = object({
   status: status().required('Status is required'),
   /** The task's `statusAt` when the person ticked. With it, a tick that was overtaken is refused. */
   statusAt: instant('statusAt').nullable(),
+  /** For a tick that waited on a device. */
+  tickedAt: instant('tickedAt'),
 });
 
 export const RECORD_SCHEMAS = {
