@@ -67,3 +67,30 @@ test('the chat is not read while it is drawn behind another section', async ({ s
   await expect(page.getByText('New', { exact: true })).toBeVisible();
   await expect(chat).toHaveText('Chat');
 });
+
+test('the timeline and the chat are at their latest when they come back to the front', async ({
+  server,
+  device,
+}) => {
+  const { owner, event, path, addMember } = await newEvent(server.url);
+  const at = (minutes) => new Date(Date.parse('2031-06-11T08:00:00Z') + minutes * 60_000).toISOString();
+  const cues = Array.from({ length: 120 }, (_, n) => ({ title: `Cue ${n}.`, startsAt: at(5 * n) }));
+  await owner.post(`${path}/moments/batch`, { create: cues });
+  const page = await device(await addMember('Ben'), `/events/${event.id}/chat`);
+  await expect(page.getByText('No messages yet')).toBeVisible();
+  await page.clock.setFixedTime(at(101));
+  await openSection(page, 'Timeline');
+  const row = (n) => button(page, new RegExp(`^\\d\\d:\\d\\d Cue ${n}\\.`));
+  await expect(row(20)).toBeInViewport();
+
+  await openSection(page, 'Tasks');
+  for (let n = 1; n <= 40; n++)
+    await owner.post(`${path}/messages`, { clientMsgId: `m${n}`, text: `Note ${n}.` });
+  await page.clock.setFixedTime(at(401));
+  await page.clock.runFor('01:00');
+  await openSection(page, 'Timeline');
+  for (const n of [79, 80, 84]) await expect(row(n)).toBeInViewport();
+  await openSection(page, 'Chat');
+  await expect(page.getByText('Note 40.')).toBeInViewport();
+  await expect(button(await sections(page), /^Chat/)).toHaveText('Chat');
+});

@@ -1,6 +1,6 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, useState } from 'react';
-import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
+import type { LayoutChangeEvent, NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
 import { useIsInFront } from '../../hooks/useIsInFront';
 import { HEADING_HEIGHT, isHeading, type Listed } from '../ui/GroupedList';
 
@@ -22,6 +22,8 @@ export function useFollowedRow<Item extends { id: string }>(
   const [initialScrollIndex] = useState(index > 1 ? index : undefined);
   const [isLoaded, setLoaded] = useState(false);
   const [isAway, setAway] = useState(false);
+  // A strip above the list, or a turn of the device, can push the row out of sight.
+  const [height, setHeight] = useState(0);
   // Someone who comes back to the section finds it at the row again.
   if (!useIsInFront() && isAway) setAway(false);
   /** Where following left the list; null while it is moving there. */
@@ -38,7 +40,7 @@ export function useFollowedRow<Item extends { id: string }>(
       timer = setTimeout(rest, 200);
     });
     return () => clearTimeout(timer);
-  }, [index, viewOffset, hasRow, isAway, isLoaded]);
+  }, [index, viewOffset, hasRow, isAway, isLoaded, height]);
 
   function onScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
     if (
@@ -54,6 +56,7 @@ export function useFollowedRow<Item extends { id: string }>(
       listRef,
       initialScrollIndex: isLoaded ? undefined : initialScrollIndex,
       onScroll,
+      onLayout: ({ nativeEvent }: LayoutChangeEvent) => setHeight(nativeEvent.layout.height),
       onLoad: () => setLoaded(true),
       onScrollBeginDrag: () => setAway(true),
     },
