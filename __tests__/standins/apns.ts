@@ -86,7 +86,7 @@ export async function startApns() {
         })),
     async stop() {
       for (const session of sessions) session.destroy();
-      await once(server.close(), 'close');
+      await new Promise((closed) => server.close(closed));
       rmSync(folder, { recursive: true, force: true });
     },
   };
