@@ -1,4 +1,4 @@
-import { useEffect, useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { bookStore } from '../lib/book/store';
 import { openLibrary } from '../lib/openLibrary';
 import '../lib/services';
@@ -11,7 +11,8 @@ export { syncNow, syncQuietly } from '../lib/book/sync';
 
 /** Opens the signed-in person's stored books, and keeps them in step from then on. */
 export function useLibrary(): void {
-  useEffect(() => void openLibrary(), []);
+  // Not in an effect: the storage is read while the screens are first drawn. A second call does nothing.
+  useState(openLibrary);
 }
 
 /** Null until the list is known. Coming events run soonest first, past ones latest first. */

@@ -109,11 +109,13 @@ export const loadLibrary = (): Promise<void> =>
     const prefix = userKey('event/');
     const [events, keys] = await Promise.all([storage.read(userKey('events')), storage.keys(prefix)]);
     bookStore.setState({ events: JSON.parse(events ?? 'null') as EventSummary[] | null });
-    const stored = [...new Set(keys.map((key) => key.slice(prefix.length).split('/')[0] as string))];
-    // The book that someone is waiting for does not queue behind the others.
-    const awaited = stored.filter((eventId) => opened.has(eventId));
-    await Promise.all(awaited.map(loadOne));
-    await Promise.all(stored.filter((eventId) => !awaited.includes(eventId)).map(loadOne));
+    const unread = new Set(keys.map((key) => key.slice(prefix.length).split('/')[0] as string));
+    while (unread.size > 0) {
+      // The book that someone is waiting for goes next, even if they asked only just now.
+      const eventId = [...opened, ...unread].find((id) => unread.has(id)) as string;
+      unread.delete(eventId);
+      await loadOne(eventId);
+    }
   });
 
 on('closed', () => {
