@@ -1,6 +1,7 @@
 import { mdiFitToScreenOutline, mdiMinus, mdiPlus } from '@mdi/js';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { useIsInFront } from '../../hooks/useIsInFront';
 import { boundsAround } from '../../utils/places/bounds';
 import type { Point } from '../../utils/places/point';
 import { IconButton } from '../ui/Button';
@@ -22,8 +23,7 @@ interface Props extends Pick<CanvasProps, 'label' | 'pins' | 'onPinPress' | 'onP
   style?: StyleProp<ViewStyle>;
 }
 
-/** The one map, for venues and for the team. It draws nothing where `canDrawMap` is false. */
-export function PinMap({ focus, refocus, onShowAll, onPlace, style, ...canvas }: Props) {
+function DrawnMap({ focus, refocus, onShowAll, onPlace, style, ...canvas }: Props) {
   const { inset } = usePalette();
   const [camera, setCamera] = useState<Camera>();
   const [scale, setScale] = useState(0);
@@ -40,7 +40,6 @@ export function PinMap({ focus, refocus, onShowAll, onPlace, style, ...canvas }:
     follow();
   }, [refocus]);
   useEffect(() => follow(), [camera, roughly]);
-  if (!canDrawMap()) return null;
 
   const letGo = () => void (isFollowing.current = false);
   function zoom(steps: number): void {
@@ -79,6 +78,11 @@ export function PinMap({ focus, refocus, onShowAll, onPlace, style, ...canvas }:
       )}
     </Card>
   );
+}
+
+/** The one map, for venues and for the team. It draws nothing where it cannot, and fetches no tiles out of sight. */
+export function PinMap(props: Props) {
+  return useIsInFront() && canDrawMap() ? <DrawnMap {...props} /> : null;
 }
 
 const styles = StyleSheet.create({ buttons: { position: 'absolute', top: 10, right: 10 } });

@@ -7,12 +7,12 @@ const QUIET = 1000;
 const BETWEEN_SECTIONS = 200;
 
 /** Which of the `wanted` sections are drawn: those visited and, one by one in quiet moments, the rest. */
-export function useDrawnSections(wanted: PaneKey[], current: PaneKey | undefined) {
+export function useDrawnSections(wanted: PaneKey[], current: PaneKey) {
   const [drawn, setDrawn] = useState<PaneKey[]>([]);
   const isOnTop = useIsFocused();
   const busyUntil = useRef(0);
   const postpone = () => void (busyUntil.current = Date.now() + QUIET);
-  if (current && !drawn.includes(current)) setDrawn([...drawn, current]);
+  if (!drawn.includes(current)) setDrawn([...drawn, current]);
   const next = wanted.find((pane) => !drawn.includes(pane));
 
   useEffect(postpone, [current, isOnTop]);

@@ -1,7 +1,5 @@
 import { mdiMapMarkerOutline, mdiPlus, mdiSwapVertical } from '@mdi/js';
-import { View } from 'react-native';
 import { useCanEdit } from '../../hooks/useBook';
-import { useIsInFront } from '../../hooks/useIsInFront';
 import { useLayout } from '../../hooks/useLayout';
 import { useVenues } from '../../hooks/useVenues';
 import { ListAndMap } from '../map/ListAndMap';
@@ -18,7 +16,6 @@ export function VenuesScreen() {
   const { venues, placed } = useVenues();
   const canEdit = useCanEdit('venues');
   const hasMap = useLayout() !== 'stack' && placed.length > 0 && canDrawMap();
-  const isInFront = useIsInFront();
   const go = useGo();
   const { navigate, menu } = useNavigate();
 
@@ -41,18 +38,14 @@ export function VenuesScreen() {
       ) : (
         <ListAndMap
           map={
-            hasMap &&
-            // Out of sight it fetches no tiles, and keeps its room.
-            (!isInFront ? (
-              <View />
-            ) : (
+            hasMap && (
               <PinMap
                 label="Map of the venues"
                 pins={venuePins(placed)}
                 onPinPress={open}
                 style={{ flex: 1 }}
               />
-            ))
+            )
           }
         >
           <GroupedList

@@ -1,18 +1,14 @@
 import { Refusal } from '../../utils/model/errors';
 import type { Task } from '../../utils/model/records';
+import { ticked } from '../../utils/tasks/ticks';
 import type { SectionRules } from '../sections/SectionRules';
 
 /** The status, with who set it and when. */
-export function statusSetBy(userId: string | null, status: Task['status'], at: string, tickedAt = at) {
-  const done = status === 'done';
-  return {
-    status,
-    doneBy: done ? userId : null,
-    doneAt: done ? tickedAt : null,
-    statusBy: userId,
-    statusAt: at,
-  };
-}
+export const statusSetBy = (userId: string | null, status: Task['status'], at: string, tickedAt = at) => ({
+  ...ticked(status, userId, tickedAt),
+  statusBy: userId,
+  statusAt: at,
+});
 
 export const taskRules: SectionRules<'tasks'> = {
   defaults: ({ draft, me }) => ({

@@ -13,6 +13,10 @@ export interface ShownTask extends Task {
   tick?: Tick;
 }
 
+/** What a tick or an untick sets. */
+export const ticked = (status: Task['status'], userId: string | null, at: string) =>
+  status === 'done' ? { status, doneBy: userId, doneAt: at } : { status, doneBy: null, doneAt: null };
+
 /** Each task as its last tick leaves it. A refused tick changes nothing, and untouched tasks keep their identity. */
 export function withTicks(
   tasks: readonly Task[],
@@ -24,13 +28,6 @@ export function withTicks(
     const tick = latest.get(task.id);
     if (!tick) return task;
     if (tick.failure !== null || tick.status === task.status) return { ...task, tick };
-    const isDone = tick.status === 'done';
-    return {
-      ...task,
-      tick,
-      status: tick.status,
-      doneBy: isDone ? userId : null,
-      doneAt: isDone ? tick.at : null,
-    };
+    return { ...task, tick, ...ticked(tick.status, userId, tick.at) };
   });
 }
